@@ -1,0 +1,31 @@
+import type { ChallengeHandler, HostKey } from '../ssh/tunnel';
+import type { Connection } from './connection';
+
+export type ConnectStep =
+  | 'sshReached'
+  | 'sshIdentity'
+  | 'sshAuthentication'
+  | 'sshForwarding'
+  | 'databaseReached'
+  | 'tls'
+  | 'databaseLogin';
+
+export interface CompletedStep {
+  step: ConnectStep;
+  durationMs: number;
+  /** The SSH software for `sshReached`; the engine and version for `databaseLogin`. */
+  detail?: string;
+}
+
+/** Questions for the user during a connection attempt. */
+export interface ConnectPrompts {
+  confirmHostKey(host: string, hostKey: HostKey): Promise<boolean>;
+  confirmCertificate(host: string, fingerprint: string): Promise<boolean>;
+  answerChallenge: ChallengeHandler;
+}
+
+export interface ConnectHandlers extends ConnectPrompts {
+  /** Receives the connection with a newly trusted host key, certificate pin or verified chain. */
+  onTrustChange(connection: Connection): void;
+  onStep?(step: CompletedStep): void;
+}

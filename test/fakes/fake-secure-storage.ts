@@ -1,0 +1,32 @@
+import type { SecureStorage } from '../../src/storage/secure-storage';
+
+export class FakeSecureStorage implements SecureStorage {
+  items = {
+    synced: new Map<string, string>(),
+    device: new Map<string, string>(),
+  };
+  isAvailable = true;
+
+  async getItem(scope, key) {
+    return this.getScope(scope).get(key) ?? null;
+  }
+
+  async setItem(scope, key, value) {
+    this.getScope(scope).set(key, value);
+  }
+
+  async removeItem(scope, key) {
+    this.getScope(scope).delete(key);
+  }
+
+  async listKeys(scope) {
+    return [...this.getScope(scope).keys()];
+  }
+
+  private getScope(scope) {
+    if (!this.isAvailable) {
+      throw new Error('Keystore is unavailable');
+    }
+    return this.items[scope];
+  }
+}

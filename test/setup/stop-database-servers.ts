@@ -1,0 +1,3 @@
+export default async function stopDatabaseServers() {
+  await Promise.all(globalThis.databaseServers.map(server => server.stop()));
+}
