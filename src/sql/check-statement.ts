@@ -33,7 +33,8 @@ export function checkStatement(
     return { sql: source, isLimitAdded: false, ...statement };
   }
   const { start, end } = findStatementRange(allTokens, tokens);
-  const limit = statement.kind === 'read' ? planRowLimit(tokens) : undefined;
+  const limit =
+    statement.kind === 'read' ? planRowLimit(source, tokens) : undefined;
   const checkedSql = limit
     ? source.slice(start, limit.offset) +
       limit.text +

@@ -12,7 +12,10 @@ interface Insertion {
 }
 
 /** Returns the text that limits a read's rows, or undefined if it has a limit or accepts none. */
-export function planRowLimit(statementTokens: Token[]): Insertion | undefined {
+export function planRowLimit(
+  sql: string,
+  statementTokens: Token[],
+): Insertion | undefined {
   const [firstToken] = statementTokens;
   if (
     firstToken?.text !== '(' &&
@@ -21,7 +24,8 @@ export function planRowLimit(statementTokens: Token[]): Insertion | undefined {
     return undefined;
   }
   const tokens = getOuterQueryTokens(statementTokens);
-  let text = ` LIMIT ${DEFAULT_ROW_LIMIT}`;
+  const separator = sql.includes('\n') ? '\n' : ' ';
+  let clause = `LIMIT ${DEFAULT_ROW_LIMIT}`;
   for (const [index, token] of tokens.entries()) {
     switch (token.keyword) {
       case 'LIMIT':
@@ -33,15 +37,15 @@ export function planRowLimit(statementTokens: Token[]): Insertion | undefined {
         return undefined;
       case 'OFFSET':
         if (/^ROWS?$/.test(tokens[index + 2]?.keyword ?? '')) {
-          text = ` FETCH FIRST ${DEFAULT_ROW_LIMIT} ROWS ONLY`;
+          clause = `FETCH FIRST ${DEFAULT_ROW_LIMIT} ROWS ONLY`;
         }
         break;
       case 'PROCEDURE':
-        return { offset: token.start, text: `${text.trimStart()} ` };
+        return { offset: token.start, text: clause + separator };
     }
   }
   const lastToken = tokens.at(-1);
-  return lastToken && { offset: lastToken.end, text };
+  return lastToken && { offset: lastToken.end, text: separator + clause };
 }
 
 /** Returns the tokens of the main query, without its WITH clause, enclosing parentheses and subqueries. */

@@ -20,6 +20,25 @@ export function getIdentifierName(
   return token?.kind === 'word' ? token.text : undefined;
 }
 
+/** Reads the dotted name at `startIndex`, such as `shop.orders`. `parts` is empty if there is none. */
+export function readQualifiedName(
+  tokens: Token[],
+  startIndex: number,
+): { parts: string[]; endIndex: number } {
+  const parts: string[] = [];
+  let endIndex = startIndex;
+  for (let index = startIndex; ; index += 2) {
+    const part = getIdentifierName(tokens[index]);
+    if (part !== undefined) {
+      parts.push(part);
+      endIndex = index + 1;
+    }
+    if (part === undefined || tokens[index + 1]?.text !== '.') {
+      return { parts, endIndex };
+    }
+  }
+}
+
 /** Returns the upper-case name at `index` if a parenthesis follows it. A built-in function's name may be quoted. */
 export function getFunctionName(
   tokens: Token[],
