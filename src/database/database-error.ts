@@ -14,6 +14,7 @@ export type DatabaseErrorCode =
   | 'tlsCertificateChanged'
   | 'tlsFailed'
   | 'accessDenied'
+  | 'authPluginUnsupported'
   | 'unknownDatabase'
   | 'connectionLost'
   | 'writeOutcomeUnknown'

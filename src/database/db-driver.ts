@@ -48,9 +48,10 @@ export interface DbDriver {
   prepareStatement(handle: string, sql: string): Promise<void>;
   /**
    * Sends KILL QUERY for `handle` over `controlHandle`, another connection to the same server,
-   * then closes `handle`. The interrupted `runQuery` rejects with `queryCancelled`.
+   * then closes `handle`. The interrupted `runQuery` rejects with `queryCancelled`, which has an
+   * `errorNumber` if the server confirmed that the statement failed. A write that finished first resolves.
    */
   cancelQuery(handle: string, controlHandle: string): Promise<void>;
-  /** Closes the socket and aborts a pending `connect`. Idempotent. */
+  /** Closes the socket, aborts a pending `connect` and frees `handle`, also after `lost`. Idempotent. */
   close(handle: string): Promise<void>;
 }

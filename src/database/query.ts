@@ -32,6 +32,7 @@ export interface QueryResult {
   /** For an UPDATE, the matched rows, whether or not their values changed. */
   affectedRowCount: number;
   insertId: string | null;
+  /** Always 0 for a statement that returns rows. */
   warningCount: number;
   durationMs: number;
 }
