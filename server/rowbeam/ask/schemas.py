@@ -1,0 +1,67 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from rowbeam.schemas import RequestSchema, ResponseSchema
+
+MAX_SQL_LENGTH = 20_000
+
+Identifier = Annotated[str, StringConstraints(min_length=1, max_length=64)]
+Question = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)]
+ModelSql = Annotated[
+    str,
+    Field(min_length=1, max_length=MAX_SQL_LENGTH, description="As the model returned it."),
+]
+
+
+class AskColumn(RequestSchema):
+    name: Identifier
+    type: str = Field(description="The declared type, with ENUM and SET members.")
+
+
+class AskForeignKey(RequestSchema):
+    columns: list[Identifier]
+    ref_table: Identifier
+    ref_columns: list[Identifier]
+
+
+class AskTable(RequestSchema):
+    name: Identifier
+    columns: list[AskColumn]
+    primary_key: list[Identifier]
+    foreign_keys: list[AskForeignKey]
+
+
+class AskSchema(RequestSchema):
+    tables: list[AskTable] = Field(max_length=150)
+
+
+class AskHistoryEntry(RequestSchema):
+    question: Question
+    sql: ModelSql
+
+
+class AskRepair(RequestSchema):
+    sql: ModelSql
+    error_number: int = Field(ge=1, le=65_535, description="The MySQL or MariaDB error number.")
+    offset: int | None = Field(
+        default=None, ge=0, le=MAX_SQL_LENGTH, description="Index in `sql` of the error, if known."
+    )
+
+
+class AskRequest(RequestSchema):
+    request_id: UUID = Field(description="New for each question, and unchanged in a retry.")
+    question: Question
+    # `BaseModel` already has an attribute named `schema`.
+    database_schema: AskSchema = Field(alias="schema")
+    history: list[AskHistoryEntry] = Field(
+        default_factory=list, max_length=5, description="Earlier questions, oldest first."
+    )
+    repair: AskRepair | None = None
+
+
+class AskResponse(ResponseSchema):
+    sql: str | None = Field(description="Null, at no charge, if the model cannot answer.")
+    explanation: str = Field(description="Markdown.")
+    credit_balance: int
