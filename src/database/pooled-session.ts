@@ -1,0 +1,225 @@
+import { ConnectionPool, type PooledConnection } from './connection-pool';
+import type { Connector } from './connector';
+import { DatabaseError } from './database-error';
+import type { DatabaseSession, ServerInfo } from './database-session';
+import { rejectOnAbort, rejectOnTimeout } from './interrupt-promise';
+import type { QueryRequest, QueryResult } from './query';
+import {
+  createCancelledError,
+  createConnectCancelledError,
+  hasErrorCode,
+  isServerReply,
+} from './session-errors';
+import {
+  buildWriteAccessSql,
+  READ_TIME_LIMIT_MS,
+  readServerInfo,
+} from './session-settings';
+import { StatementRunner } from './statement-runner';
+
+const MAX_ROW_COUNT = 500;
+/** Covers what the database's own limit misses: a dead link and, on MySQL, statements other than SELECT. */
+const READ_TIMEOUT_MS = READ_TIME_LIMIT_MS + 5_000;
+const PING_TIMEOUT_MS = 5_000;
+
+interface SessionOptions {
+  database: string | null;
+  isReadOnly: boolean;
+  /** Cancels opening. */
+  signal: AbortSignal;
+  /** Called if the open session has no connection left and cannot open one. */
+  onLost(error: unknown): void;
+}
+
+interface ReadOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  /** True if the statement could have cleared the read-only flag through a stored function. */
+  needsReset?: boolean;
+}
+
+export class PooledSession implements DatabaseSession {
+  private readonly runner: StatementRunner;
+  private readonly runningReads = new Set<AbortController>();
+
+  private constructor(
+    private readonly connector: Connector,
+    private readonly pool: ConnectionPool,
+    readonly server: ServerInfo,
+    readonly database: string | null,
+    readonly isReadOnly: boolean,
+  ) {
+    this.runner = new StatementRunner(connector, pool);
+  }
+
+  /** Opens the first connection. */
+  static async open(
+    connector: Connector,
+    { database, isReadOnly, signal, onLost }: SessionOptions,
+  ): Promise<PooledSession> {
+    const pool = new ConnectionPool(connector);
+    const serverInfo = pool
+      .acquire()
+      .then(connection =>
+        readServerInfo(connector.driver, connection).finally(() =>
+          pool.release(connection),
+        ),
+      );
+    try {
+      const server = await rejectOnAbort(
+        serverInfo,
+        signal,
+        createConnectCancelledError,
+      );
+      pool.onUnavailable = onLost;
+      return new PooledSession(connector, pool, server, database, isReadOnly);
+    } catch (error) {
+      await pool.close();
+      throw error;
+    }
+  }
+
+  runRead(request: QueryRequest, signal?: AbortSignal): Promise<QueryResult> {
+    return this.executeRead(request, { signal });
+  }
+
+  async runUserRead(sql: string, signal?: AbortSignal): Promise<QueryResult> {
+    const result = await this.executeRead(
+      { sql, maxRowCount: MAX_ROW_COUNT },
+      { signal, needsReset: true },
+    );
+    return { ...result, isCapped: result.rows.length >= MAX_ROW_COUNT };
+  }
+
+  runWrite(request: QueryRequest, signal?: AbortSignal): Promise<QueryResult> {
+    let isSent = false;
+    const outcome = this.runWithWriteAccess(async handle => {
+      isSent = !signal?.aborted;
+      return this.runner.runStatement(handle, request, signal);
+    }).catch((error: unknown) => {
+      throw isSent && !isServerReply(error)
+        ? new DatabaseError(
+            'writeOutcomeUnknown',
+            'Connection ended before the server replied to a write',
+          )
+        : error;
+    });
+    // Once the statement is sent, only the server's reply tells whether the cancel took effect.
+    return rejectOnAbort(outcome, signal, createCancelledError).catch(error =>
+      isSent ? outcome : Promise.reject(error),
+    );
+  }
+
+  async verifyStatement(sql: string, access: 'read' | 'write'): Promise<void> {
+    const prepareStatement = (handle: string): Promise<void> =>
+      this.connector.driver.prepareStatement(handle, sql);
+    if (access === 'write') {
+      return this.runWithWriteAccess(prepareStatement);
+    }
+    return this.retryIfStale(connection =>
+      prepareStatement(connection.handle).finally(() =>
+        this.pool.release(connection),
+      ),
+    );
+  }
+
+  /** Rejects if the database does not answer. Connections that are in use report their own loss. */
+  async checkHealth(): Promise<void> {
+    if (!this.pool.isBusy) {
+      await this.executeRead({ sql: 'DO 1' }, { timeoutMs: PING_TIMEOUT_MS });
+    }
+  }
+
+  /** Refuses new statements and lets the running ones finish. */
+  drain(): Promise<void> {
+    return this.pool.drain();
+  }
+
+  /** Stops running reads on the server and closes every connection. */
+  async close(): Promise<void> {
+    this.runningReads.forEach(read => read.abort());
+    await this.pool.drain();
+    await this.runner.close();
+    await this.pool.close();
+  }
+
+  /** Rejects as soon as the read is interrupted, and stops it on the server in the background. */
+  private async executeRead(
+    request: QueryRequest,
+    { signal, timeoutMs = READ_TIMEOUT_MS, needsReset }: ReadOptions,
+  ): Promise<QueryResult> {
+    if (signal?.aborted) {
+      throw createCancelledError();
+    }
+    const read = new AbortController();
+    this.runningReads.add(read);
+    let result = this.retryIfStale(connection =>
+      this.runner
+        .runStatement(connection.handle, request, read.signal)
+        .finally(() =>
+          needsReset
+            ? this.pool.resetAndRelease(connection)
+            : this.pool.release(connection),
+        ),
+    );
+    result = rejectOnAbort(result, signal, createCancelledError);
+    result = rejectOnAbort(
+      result,
+      read.signal,
+      () => new DatabaseError('connectionLost', 'Session closed during a read'),
+    );
+    result = rejectOnTimeout(
+      result,
+      timeoutMs,
+      () =>
+        new DatabaseError(
+          'queryTimeout',
+          `Read exceeded timeoutMs=${timeoutMs}`,
+        ),
+    );
+    return result.finally(() => {
+      this.runningReads.delete(read);
+      read.abort();
+    });
+  }
+
+  /** The only place that lifts the read-only flag. Lifting it also proves that the connection is alive. */
+  private async runWithWriteAccess<Result>(
+    operation: (handle: string) => Promise<Result>,
+  ): Promise<Result> {
+    if (this.isReadOnly) {
+      throw new DatabaseError('readOnly', 'Connection has isReadOnly=true');
+    }
+    const sql = buildWriteAccessSql(this.server);
+    const connection = await this.retryIfStale(async candidate => {
+      try {
+        await this.connector.driver.runQuery(candidate.handle, { sql });
+        return candidate;
+      } catch (error) {
+        void this.pool.discard(candidate.handle);
+        throw error;
+      }
+    });
+    return operation(connection.handle).finally(() =>
+      this.pool.resetAndRelease(connection),
+    );
+  }
+
+  /** Runs `operation`, which releases the connection, once more if the connection turns out to be dead. */
+  private async retryIfStale<Result>(
+    operation: (connection: PooledConnection) => Promise<Result>,
+  ): Promise<Result> {
+    const connection = await this.pool.acquire();
+    try {
+      return await operation(connection);
+    } catch (error) {
+      if (!hasErrorCode(error, 'connectionLost')) {
+        throw error;
+      }
+      void this.pool.discard(connection.handle);
+      // Whatever ended this connection has probably ended the idle ones too.
+      void this.pool.discardIdleConnections();
+      return operation(await this.pool.acquire());
+    }
+  }
+}
