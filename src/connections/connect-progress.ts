@@ -29,3 +29,31 @@ export interface ConnectHandlers extends ConnectPrompts {
   onTrustChange(connection: Connection): void;
   onStep?(step: CompletedStep): void;
 }
+
+const SSH_STEPS: ConnectStep[] = [
+  'sshReached',
+  'sshIdentity',
+  'sshAuthentication',
+  'sshForwarding',
+];
+
+/** Lists the steps that `onStep` reports for `connection`: each once, in this order. */
+export function listConnectSteps(connection: Connection): ConnectStep[] {
+  const steps: ConnectStep[] = connection.ssh.enabled
+    ? [...SSH_STEPS]
+    : ['databaseReached'];
+  if (connection.useTls) {
+    steps.push('tls');
+  }
+  return [...steps, 'databaseLogin'];
+}
+
+/** Returns the step that is running or, once the attempt has failed, the step that its error belongs to. */
+export function findCurrentStep(
+  connection: Connection,
+  completedSteps: CompletedStep[],
+): ConnectStep | undefined {
+  return listConnectSteps(connection).find(
+    step => !completedSteps.some(completed => completed.step === step),
+  );
+}
