@@ -34,6 +34,7 @@ const QUERY_CODES_BY_NUMBER: Record<number, DatabaseErrorCode> = {
   1927: 'connectionLost', // MariaDB's ER_CONNECTION_KILLED
   1969: 'queryTimeout', // MariaDB's ER_STATEMENT_TIMEOUT
   3024: 'queryTimeout', // MySQL's ER_QUERY_TIMEOUT
+  4031: 'connectionLost', // MySQL's ER_CLIENT_INTERACTION_TIMEOUT
 };
 
 function convertServerError(

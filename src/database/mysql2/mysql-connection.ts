@@ -75,9 +75,9 @@ export class MysqlConnection {
     private readonly onEvent: (event: DriverEvent) => void,
   ) {}
 
-  /** The server's id for this connection, as KILL takes it. */
-  get threadId(): number | undefined {
-    return this.client?.threadId;
+  /** The server's id for this connection, as KILL takes it. 0 before login. */
+  get threadId(): number {
+    return this.client?.threadId ?? 0;
   }
 
   open(options: DriverOptions): Promise<ServerVersion> {

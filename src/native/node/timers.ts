@@ -1,0 +1,2 @@
+// The part of node:timers that mysql2 uses.
+export const { setTimeout, clearTimeout } = globalThis;
