@@ -1,7 +1,5 @@
-import { isEqual } from 'es-toolkit';
-import { createConnectCancelledError } from '../database/session-errors';
+import { CONNECT_TIMEOUT_MS } from '../database/database-session';
 import type {
-  Challenge,
   ChallengeHandler,
   Tunnel,
   TunnelEvent,
@@ -10,15 +8,9 @@ import type {
 import { TunnelError } from '../ssh/tunnel-error';
 import type { ConnectAttempt } from './connect-attempt';
 import { ChallengeRejectedError, hasTunnelErrorCode } from './connect-errors';
+import type { Connection } from './connection';
 
-/** A challenge whose answers have not been sent to the server. */
-interface OpenChallenge {
-  challenge: Challenge;
-  answers: Promise<string[] | null>;
-}
-
-function buildTunnelOptions(attempt: ConnectAttempt): TunnelOptions {
-  const { ssh } = attempt.connection;
+function buildTunnelOptions({ ssh }: Connection): TunnelOptions {
   return {
     host: ssh.host,
     port: ssh.port,
@@ -27,7 +19,7 @@ function buildTunnelOptions(attempt: ConnectAttempt): TunnelOptions {
       ? { privateKey: ssh.privateKey, passphrase: ssh.passphrase }
       : { password: ssh.password }),
     hostKey: ssh.hostKey,
-    connectTimeoutMs: attempt.remainingTimeMs,
+    connectTimeoutMs: CONNECT_TIMEOUT_MS,
   };
 }
 
@@ -39,7 +31,7 @@ async function confirmUnknownHostKey(
   const { ssh } = attempt.connection;
   const hostKey =
     hasTunnelErrorCode(error, 'sshHostKeyUnknown') && error.details.hostKey;
-  if (!hostKey || ssh.hostKey) {
+  if (!hostKey) {
     throw error;
   }
   const trustedAt = new Date().toISOString();
@@ -56,6 +48,8 @@ export async function connectTunnel(
   attempt: ConnectAttempt,
   onLost: (error: TunnelError) => void,
 ): Promise<void> {
+  let wasChallenged = false;
+
   function handleEvent(event: TunnelEvent): void {
     switch (event.type) {
       case 'reached':
@@ -71,52 +65,26 @@ export async function connectTunnel(
     }
   }
 
-  /** `carriedOver` holds answers that the user submitted after the previous handshake had ended. */
-  async function dialServer(carriedOver?: OpenChallenge): Promise<void> {
-    let shown: OpenChallenge | undefined;
-    let wasChallenged = false;
+  const answerChallenge: ChallengeHandler = challenge => {
+    wasChallenged = true;
+    return attempt
+      .promptUser(prompts => prompts.answerChallenge(challenge))
+      .catch(() => null);
+  };
 
-    const answerChallenge: ChallengeHandler = async challenge => {
-      wasChallenged = true;
-      if (
-        carriedOver &&
-        isEqual(carriedOver.challenge.prompts, challenge.prompts)
-      ) {
-        const { answers } = carriedOver;
-        carriedOver = undefined;
-        return answers;
-      }
-      const answers = attempt
-        .promptUser(prompts => prompts.answerChallenge(challenge))
-        .catch(() => null);
-      shown = { challenge, answers };
-      await answers;
-      shown = undefined;
-      return answers;
-    };
-
+  async function dialServer(): Promise<void> {
     attempt.throwIfCancelled();
-    try {
-      const options = buildTunnelOptions(attempt);
-      await tunnel.connect(tunnelId, options, handleEvent, answerChallenge);
-    } catch (error) {
-      // Switching to an authenticator app can end the handshake while its prompt is shown.
-      const interrupted = shown;
-      if (!interrupted) {
-        if (
-          wasChallenged &&
-          hasTunnelErrorCode(error, 'sshAuthenticationFailed')
-        ) {
-          throw new ChallengeRejectedError();
-        }
-        await confirmUnknownHostKey(attempt, error);
-      } else if (!(await interrupted.answers)) {
-        throw createConnectCancelledError();
-      }
-      await tunnel.close(tunnelId);
-      await dialServer(interrupted);
-    }
+    const options = buildTunnelOptions(attempt.connection);
+    await tunnel.connect(tunnelId, options, handleEvent, answerChallenge);
   }
 
-  await dialServer();
+  try {
+    await dialServer().catch(error =>
+      confirmUnknownHostKey(attempt, error).then(dialServer),
+    );
+  } catch (error) {
+    throw wasChallenged && hasTunnelErrorCode(error, 'sshAuthenticationFailed')
+      ? new ChallengeRejectedError()
+      : error;
+  }
 }

@@ -1,5 +1,4 @@
 import { DatabaseError } from '../database/database-error';
-import { isServerReply } from '../database/session-errors';
 import { t } from '../i18n';
 import type { errors } from '../i18n/en/errors';
 import { TunnelError } from '../ssh/tunnel-error';
@@ -58,13 +57,11 @@ function getDatabaseErrorKey(
   error: DatabaseError,
   connection?: Connection | null,
 ): DescriptionKey {
-  if (
-    error.code === 'readOnly' &&
-    (connection?.isReadOnly || !isServerReply(error))
-  ) {
+  const isFromServer = error.details.errorNumber !== undefined;
+  if (error.code === 'readOnly' && (connection?.isReadOnly || !isFromServer)) {
     return 'readOnlyConnection';
   }
-  if (error.code === 'queryCancelled' && isServerReply(error)) {
+  if (error.code === 'queryCancelled' && isFromServer) {
     return 'statementInterrupted';
   }
   if (error.code !== 'unknownDatabase' && isDatabaseRefused(error)) {

@@ -1,20 +1,17 @@
-import { ConnectionPool, type PooledConnection } from './connection-pool';
+import { ConnectionPool } from './connection-pool';
 import type { Connector } from './connector';
 import { DatabaseError } from './database-error';
 import type { DatabaseSession, ServerInfo } from './database-session';
 import { rejectOnAbort, rejectOnTimeout } from './interrupt-promise';
+import type { PooledConnection } from './pooled-connection';
 import type { QueryRequest, QueryResult } from './query';
 import {
   createCancelledError,
   createConnectCancelledError,
-  hasErrorCode,
-  isServerReply,
+  isConnectionDead,
+  isOutcomeKnown,
 } from './session-errors';
-import {
-  buildWriteAccessSql,
-  READ_TIME_LIMIT_MS,
-  readServerInfo,
-} from './session-settings';
+import { buildWriteAccessSql, READ_TIME_LIMIT_MS } from './session-settings';
 import { StatementRunner } from './statement-runner';
 
 const MAX_ROW_COUNT = 500;
@@ -58,19 +55,14 @@ export class PooledSession implements DatabaseSession {
     { database, isReadOnly, signal, onLost }: SessionOptions,
   ): Promise<PooledSession> {
     const pool = new ConnectionPool(connector);
-    const serverInfo = pool
-      .acquire()
-      .then(connection =>
-        readServerInfo(connector.driver, connection).finally(() =>
-          pool.release(connection),
-        ),
-      );
     try {
-      const server = await rejectOnAbort(
-        serverInfo,
+      const connection = await rejectOnAbort(
+        pool.acquire(),
         signal,
         createConnectCancelledError,
       );
+      const { server } = connection;
+      pool.release(connection);
       pool.onUnavailable = onLost;
       return new PooledSession(connector, pool, server, database, isReadOnly);
     } catch (error) {
@@ -93,11 +85,11 @@ export class PooledSession implements DatabaseSession {
 
   runWrite(request: QueryRequest, signal?: AbortSignal): Promise<QueryResult> {
     let isSent = false;
-    const outcome = this.runWithWriteAccess(async handle => {
+    const outcome = this.runWithWriteAccess(connection => {
       isSent = !signal?.aborted;
-      return this.runner.runStatement(handle, request, signal);
+      return this.runner.runStatement(connection, request, signal);
     }).catch((error: unknown) => {
-      throw isSent && !isServerReply(error)
+      throw isSent && !isOutcomeKnown(error)
         ? new DatabaseError(
             'writeOutcomeUnknown',
             'Connection ended before the server replied to a write',
@@ -111,15 +103,13 @@ export class PooledSession implements DatabaseSession {
   }
 
   async verifyStatement(sql: string, access: 'read' | 'write'): Promise<void> {
-    const prepareStatement = (handle: string): Promise<void> =>
+    const prepareStatement = ({ handle }: PooledConnection): Promise<void> =>
       this.connector.driver.prepareStatement(handle, sql);
     if (access === 'write') {
       return this.runWithWriteAccess(prepareStatement);
     }
     return this.retryIfStale(connection =>
-      prepareStatement(connection.handle).finally(() =>
-        this.pool.release(connection),
-      ),
+      prepareStatement(connection).finally(() => this.pool.release(connection)),
     );
   }
 
@@ -155,7 +145,7 @@ export class PooledSession implements DatabaseSession {
     this.runningReads.add(read);
     let result = this.retryIfStale(connection =>
       this.runner
-        .runStatement(connection.handle, request, read.signal)
+        .runStatement(connection, request, read.signal)
         .finally(() =>
           needsReset
             ? this.pool.resetAndRelease(connection)
@@ -185,7 +175,7 @@ export class PooledSession implements DatabaseSession {
 
   /** The only place that lifts the read-only flag. Lifting it also proves that the connection is alive. */
   private async runWithWriteAccess<Result>(
-    operation: (handle: string) => Promise<Result>,
+    operation: (connection: PooledConnection) => Promise<Result>,
   ): Promise<Result> {
     if (this.isReadOnly) {
       throw new DatabaseError('readOnly', 'Connection has isReadOnly=true');
@@ -200,7 +190,7 @@ export class PooledSession implements DatabaseSession {
         throw error;
       }
     });
-    return operation(connection.handle).finally(() =>
+    return operation(connection).finally(() =>
       this.pool.resetAndRelease(connection),
     );
   }
@@ -213,7 +203,7 @@ export class PooledSession implements DatabaseSession {
     try {
       return await operation(connection);
     } catch (error) {
-      if (!hasErrorCode(error, 'connectionLost')) {
+      if (!isConnectionDead(error)) {
         throw error;
       }
       void this.pool.discard(connection.handle);

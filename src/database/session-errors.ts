@@ -1,5 +1,14 @@
 import { DatabaseError, type DatabaseErrorCode } from './database-error';
 
+/** Errors that a server or proxy can send for a statement that has committed. */
+const AMBIGUOUS_ERROR_NUMBERS = [
+  1053, // ER_SERVER_SHUTDOWN
+  1180, // ER_ERROR_DURING_COMMIT
+  1927, // ER_CONNECTION_KILLED
+  2006, // CR_SERVER_GONE_ERROR
+  2013, // CR_SERVER_LOST
+];
+
 export function hasErrorCode(
   error: unknown,
   code: DatabaseErrorCode,
@@ -7,13 +16,21 @@ export function hasErrorCode(
   return error instanceof DatabaseError && error.code === code;
 }
 
-/** True if the server itself refused or stopped the statement, so its outcome is known. */
-export function isServerReply(error: unknown): boolean {
+export function isConnectionDead(error: unknown): boolean {
   return (
-    error instanceof DatabaseError &&
-    error.code !== 'connectionLost' &&
-    error.details.errorNumber !== undefined
+    hasErrorCode(error, 'connectionLost') || hasErrorCode(error, 'notConnected')
   );
+}
+
+/** True if the driver did not send the statement, or the server itself refused or stopped it. */
+export function isOutcomeKnown(error: unknown): boolean {
+  if (!(error instanceof DatabaseError)) {
+    return false;
+  }
+  const { errorNumber } = error.details;
+  return errorNumber === undefined
+    ? error.code === 'notConnected'
+    : !AMBIGUOUS_ERROR_NUMBERS.includes(errorNumber);
 }
 
 export function createCancelledError(): DatabaseError {

@@ -1,14 +1,10 @@
-import type { ServerInfo } from './database-session';
-import type { DbDriver, ServerVersion } from './db-driver';
+import type { ServerVersion } from './db-driver';
 
 /** The database stops a read after this long. */
 export const READ_TIME_LIMIT_MS = 60_000;
 /** A statement that waits for a metadata lock blocks other clients of that table. */
 const LOCK_WAIT_TIMEOUT_SECONDS = 10;
 const UNLIMITED_ROW_COUNT = '18446744073709551615';
-
-export const SERVER_SETTINGS_SQL =
-  'SELECT @@session.sql_mode, @@session.time_zone, @@system_time_zone';
 
 function isAtLeastVersion(
   server: ServerVersion,
@@ -58,18 +54,4 @@ export function buildSetupSql(server: ServerVersion): string {
 
 export function buildWriteAccessSql(server: ServerVersion): string {
   return `SET ${listAccessAssignments(server, false).join(', ')}`;
-}
-
-export async function readServerInfo(
-  driver: DbDriver,
-  { handle, server }: { handle: string; server: ServerVersion },
-): Promise<ServerInfo> {
-  const { rows } = await driver.runQuery(handle, { sql: SERVER_SETTINGS_SQL });
-  const [sqlMode, sessionZone, systemZone] = rows[0] as [
-    string,
-    string,
-    string,
-  ];
-  const timeZone = sessionZone === 'SYSTEM' ? systemZone : sessionZone;
-  return { ...server, sqlMode, timeZone };
 }

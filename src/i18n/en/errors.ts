@@ -137,6 +137,11 @@ export const errors = {
     message:
       'Check the user and password, and that this account may connect from here.',
   },
+  authPluginUnsupported: {
+    title: 'Sign-in method not supported',
+    message:
+      'Use an account with caching_sha2_password, mysql_native_password or ed25519.',
+  },
   databaseDenied: {
     title: 'No access to this database',
     message:
