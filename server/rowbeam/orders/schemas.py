@@ -43,7 +43,9 @@ class CreateOrderRequest(RequestSchema):
 class VerifyOrderRequest(RequestSchema):
     order_id: UUID
     store: Store
-    receipt: StoreToken = Field(description="Apple's signed transaction or Google's purchase token.")
+    receipt: StoreToken = Field(
+        description="Apple's signed transaction or Google's purchase token."
+    )
 
 
 class VerifyOrderResponse(ResponseSchema):

@@ -1,0 +1,1 @@
+"""The development entry point and its stand-ins. Production runs without this package."""

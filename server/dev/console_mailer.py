@@ -1,0 +1,12 @@
+from datetime import timedelta
+
+
+class ConsoleMailer:
+    """Prints each sign-in code, and keeps the newest one for each address."""
+
+    def __init__(self) -> None:
+        self.code_by_email: dict[str, str] = {}
+
+    def send_sign_in_code(self, email: str, code: str, lifetime: timedelta) -> None:
+        self.code_by_email[email] = code
+        print(f"Sign-in code for {email}: {code}", flush=True)

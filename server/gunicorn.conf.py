@@ -1,0 +1,20 @@
+import os
+
+wsgi_app = "wsgi:app"
+workers = int(os.environ.get("WEB_CONCURRENCY", "4"))
+
+# A question occupies a thread, but no CPU or database connection, while it waits for OpenAI.
+worker_class = "gthread"
+threads = 128
+
+# Each worker starts its own event loop thread for OpenAI, and threads do not survive a fork.
+preload_app = False
+
+# Exceeds the model deadline, so a restart lets questions in flight finish.
+graceful_timeout = 30
+
+control_socket_disable = True
+
+# Omits the client address, the query string and all headers.
+accesslog = "-"
+access_log_format = "%(t)s %(m)s %(U)s %(s)s %(M)sms"
