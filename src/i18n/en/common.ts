@@ -17,6 +17,8 @@ export const common = {
   loading: 'Loading',
   noNetwork: 'No network',
   clearSearch: 'Clear search',
+  clearText: 'Clear text',
+  dismissSheet: 'Dismiss',
   noMatches: 'No matches for “{{query}}”',
   credits_one: '{{count, number}} credit',
   credits_other: '{{count, number}} credits',

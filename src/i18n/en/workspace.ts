@@ -17,7 +17,9 @@ export const workspace = {
   databases: {
     switch: 'Switch database',
     title: 'Choose a database',
-    none: 'No database',
+    switchOn: '{{name}}, switch database',
+    notConnected: 'Databases are listed once you’re connected.',
+    more: 'Search to find the other {{hiddenCount, number}}.',
     explanation:
       'This connection has no default database. You can switch at any time.',
     search: 'Search databases',

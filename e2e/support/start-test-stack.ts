@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { createCleanupList, startStack } from '../../dev/stack';
+import { findFreePort } from '../../dev/system';
+
+/** Starts Flask, MariaDB, SSH and the preview on free ports. Workers find them in the environment. */
+export default async function startTestStack() {
+  // A development build of React reports the warnings that the tests check for.
+  process.env.NODE_ENV = 'development';
+  const { registerCleanup, runCleanups } = createCleanupList();
+  let flaskOutput = '';
+  const options = {
+    ports: {
+      api: await findFreePort(),
+      database: await findFreePort(),
+      preview: await findFreePort(),
+      ssh: await findFreePort(),
+    },
+    flask: {
+      serverArguments: ['--temporary', '--database', `rowbeam_e2e_${randomUUID().slice(0, 8)}`],
+      environment: { OPENAI_API_KEY: '' },
+      onOutput: text => (flaskOutput += text),
+    },
+    previewMode: 'static',
+    isEmpty: false,
+  };
+  try {
+    process.env.TEST_STACK = JSON.stringify(await startStack(options, registerCleanup));
+  } catch (error) {
+    console.error(flaskOutput);
+    await runCleanups();
+    throw error;
+  }
+  return runCleanups;
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Horizontal padding and border classes. */
+  className?: string;
+}
+
+/** A centred title between the actions of a screen or sheet. */
+export function ScreenHeader({
+  title,
+  leading,
+  trailing,
+  className = 'px-1',
+}: Props): ReactNode {
+  return (
+    <View className={`min-h-14 flex-row items-center gap-2 ${className}`}>
+      <View className="flex-1 flex-row items-center">{leading}</View>
+      {title ? (
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          className="max-w-[45%]"
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View className="flex-1 flex-row items-center justify-end gap-2">
+        {trailing}
+      </View>
+    </View>
+  );
+}

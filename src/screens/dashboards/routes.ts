@@ -1,0 +1,1 @@
+export type DashboardsRoutes = { DashboardList: undefined; Dashboard: { dashboardId: string } };

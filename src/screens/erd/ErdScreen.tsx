@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { t } from '../../i18n';
+import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
+
+export function ErdScreen(): ReactNode {
+  return <WorkspaceScreen title={t('workspace.tabs.Erd')}>{null}</WorkspaceScreen>;
+}

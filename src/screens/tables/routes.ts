@@ -1,0 +1,1 @@
+export type TablesRoutes = { TableList: undefined; TableView: { tableName: string } };

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { useLayout } from '../../theme/use-layout';
+import { ConnectionBanner } from './components/ConnectionBanner';
+import { ConnectionHeader } from './components/ConnectionHeader';
+import { ConnectionSummary } from './components/ConnectionSummary';
+import { TitleBar } from './components/TitleBar';
+
+interface Props {
+  /** On a phone, omit it to leave out the title bar. */
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Small controls after the title. Make them icon-only unless `useLayout().isWide`. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen in a workspace tab: status, Disconnect, title and connection banner. */
+export function WorkspaceScreen({ children, ...titleProps }: Props): ReactNode {
+  const { isTablet } = useLayout();
+  return (
+    <Screen edges={isTablet ? ['top', 'right', 'bottom'] : ['top', 'left', 'right']}>
+      {!isTablet && <ConnectionHeader />}
+      {(isTablet || titleProps.title !== undefined) && (
+        <TitleBar {...titleProps} trailing={isTablet && <ConnectionSummary />} />
+      )}
+      <ConnectionBanner />
+      <View className="flex-1">{children}</View>
+    </Screen>
+  );
+}

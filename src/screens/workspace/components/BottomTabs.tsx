@@ -1,0 +1,37 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { TAB_ICONS, type TabName } from '../tab-icons';
+
+export function BottomTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const tabNames = state.routeNames as TabName[];
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-sidebar"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {tabNames.map((name, index) => {
+        const isSelected = index === state.index;
+        const tone = isSelected ? 'link' : 'muted';
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            className="min-h-[52px] flex-1 items-center justify-center gap-1 active:opacity-60"
+          >
+            <Icon icon={TAB_ICONS[name]} tone={tone} size={22} />
+            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} className="font-semibold">
+              {t(`workspace.tabs.${name}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
