@@ -20,7 +20,9 @@ interface Props {
 
 export function App({ services }: Props): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  useAppStateChange(getWorkspaceStore(services).getState().handleAppStateChange);
+  useAppStateChange(
+    getWorkspaceStore(services).getState().handleAppStateChange,
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -6,7 +6,11 @@ import { buildConnection } from './fakes/build-connection';
 import { createFakeServices } from './fakes/fake-services';
 
 /** Renders the whole app on the Connections screen and returns its services. */
-export async function renderApp({ services = createFakeServices(), connections = [], size = TABLET } = {}) {
+export async function renderApp({
+  services = createFakeServices(),
+  connections = [],
+  size = TABLET,
+} = {}) {
   for (const connection of connections) {
     await saveConnection(services, connection);
   }
@@ -16,7 +20,10 @@ export async function renderApp({ services = createFakeServices(), connections =
 }
 
 /** Renders the app, opens a saved connection and selects the tab named `tabName`. */
-export async function renderWorkspace(tabName, { connection = buildConnection(), ...options } = {}) {
+export async function renderWorkspace(
+  tabName,
+  { connection = buildConnection(), ...options } = {},
+) {
   const services = await renderApp({ ...options, connections: [connection] });
   await pressButton(new RegExp(`^Open ${connection.name}`));
   fireEvent.press(await screen.findByRole('tab', { name: tabName }));

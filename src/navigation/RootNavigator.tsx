@@ -19,9 +19,16 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <SheetHost>
-        <RootStack.Navigator initialRouteName="Connections" screenOptions={{ headerShown: false }}>
+        <RootStack.Navigator
+          initialRouteName="Connections"
+          screenOptions={{ headerShown: false }}
+        >
           {connectionScreens}
-          <RootStack.Screen name="Workspace" component={WorkspaceNavigator} options={{ gestureEnabled: false }} />
+          <RootStack.Screen
+            name="Workspace"
+            component={WorkspaceNavigator}
+            options={{ gestureEnabled: false }}
+          />
           {accountScreens}
           {settingsScreens}
         </RootStack.Navigator>

@@ -1,4 +1,7 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactNode } from 'react';
 import { AskScreen } from '../screens/ask/AskScreen';
 import { DashboardsNavigator } from '../screens/dashboards/DashboardsNavigator';
@@ -27,7 +30,12 @@ export function WorkspaceNavigator(): ReactNode {
   const disconnect = useWorkspaceStore(state => state.disconnect);
 
   // Every way of leaving the workspace, Android back included, ends the session.
-  useEffect(() => () => { void disconnect(); }, [disconnect]);
+  useEffect(
+    () => () => {
+      void disconnect();
+    },
+    [disconnect],
+  );
 
   if (database === null) {
     return <ChooseDatabaseScreen />;
@@ -39,7 +47,10 @@ export function WorkspaceNavigator(): ReactNode {
       initialRouteName="Ask"
       backBehavior="history"
       tabBar={isTablet ? renderSidebar : renderBottomTabs}
-      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isTablet ? 'left' : 'bottom',
+      }}
     >
       <Tabs.Screen name="Tables" component={TablesNavigator} />
       <Tabs.Screen name="Ask" component={AskScreen} />

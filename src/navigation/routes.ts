@@ -12,9 +12,11 @@ export type WorkspaceRoutes = {
   Erd: undefined;
 };
 
-export type RootRoutes = ConnectionRoutes & AccountRoutes & SettingsRoutes & {
-  Workspace: NavigatorScreenParams<WorkspaceRoutes> | undefined;
-};
+export type RootRoutes = ConnectionRoutes &
+  AccountRoutes &
+  SettingsRoutes & {
+    Workspace: NavigatorScreenParams<WorkspaceRoutes> | undefined;
+  };
 
 declare global {
   namespace ReactNavigation {

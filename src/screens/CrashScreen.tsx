@@ -13,7 +13,10 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
         tone="warning"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        action={{ label: t('common.crash.restart'), onPress: resetErrorBoundary }}
+        action={{
+          label: t('common.crash.restart'),
+          onPress: resetErrorBoundary,
+        }}
       />
     </Screen>
   );

@@ -5,4 +5,6 @@ interface AccountState {
   account: { email: string; creditBalance: number } | null;
 }
 
-export const [useAccountStore, getAccountStore] = defineStore<AccountState>(() => () => ({ account: null }));
+export const [useAccountStore, getAccountStore] = defineStore<AccountState>(
+  () => () => ({ account: null }),
+);

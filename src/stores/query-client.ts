@@ -4,6 +4,9 @@ import { QueryClient } from '@tanstack/react-query';
 export function createQueryClient(): QueryClient {
   const options = { retry: false, gcTime: 0, networkMode: 'always' } as const;
   return new QueryClient({
-    defaultOptions: { queries: { ...options, refetchOnWindowFocus: false }, mutations: options },
+    defaultOptions: {
+      queries: { ...options, refetchOnWindowFocus: false },
+      mutations: options,
+    },
   });
 }

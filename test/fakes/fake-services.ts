@@ -20,9 +20,18 @@ export function createFakeServices(overrides = {}) {
     keyValueStorage: new FakeKeyValueStorage(),
     networkStatus: new FakeNetworkStatus(),
     billing: createFakeBilling(new FakeKeyValueStorage()),
-    clipboard: { getText: jest.fn(async () => ''), setText: jest.fn(async () => {}) },
-    files: { pickTextFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
-    deviceAuthenticator: { isAvailable: jest.fn(async () => true), authenticateUser: jest.fn(async () => true) },
+    clipboard: {
+      getText: jest.fn(async () => ''),
+      setText: jest.fn(async () => {}),
+    },
+    files: {
+      pickTextFile: jest.fn(async () => null),
+      shareTextFile: jest.fn(async () => {}),
+    },
+    deviceAuthenticator: {
+      isAvailable: jest.fn(async () => true),
+      authenticateUser: jest.fn(async () => true),
+    },
     ...overrides,
   };
 }

@@ -14,3 +14,17 @@ require('react-native-css-interop/dist/runtime/components');
 require('react-native-css-interop/dist/runtime/native/styles').injectData(
   require('../../build/native-styles.json'),
 );
+
+// The preset runs as iOS, whose BackHandler ignores listeners.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
+
+const { AppState, DeviceEventEmitter } = require('react-native');
+AppState.currentState = 'active';
+AppState.addEventListener = (type, listener) =>
+  DeviceEventEmitter.addListener(`appState.${type}`, listener);
+
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 15_000,
+});

@@ -5,7 +5,10 @@ import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import type { Connection } from '../../connections/connection';
-import { listConnections, saveConnection } from '../../connections/connection-repository';
+import {
+  listConnections,
+  saveConnection,
+} from '../../connections/connection-repository';
 import { useServices } from '../../stores/services-context';
 import { useWorkspaceStore } from '../../stores/workspace-store';
 
@@ -13,10 +16,15 @@ export function ConnectionsScreen(): ReactNode {
   const services = useServices();
   const navigation = useNavigation();
   const openConnection = useWorkspaceStore(state => state.openConnection);
-  const { data } = useQuery({ queryKey: ['connections'], queryFn: () => listConnections(services) });
+  const { data } = useQuery({
+    queryKey: ['connections'],
+    queryFn: () => listConnections(services),
+  });
 
   async function openWorkspace(connection: Connection): Promise<void> {
-    await openConnection(connection, trusted => saveConnection(services, trusted));
+    await openConnection(connection, trusted =>
+      saveConnection(services, trusted),
+    );
     navigation.navigate('Workspace');
   }
 
@@ -24,7 +32,11 @@ export function ConnectionsScreen(): ReactNode {
     <Screen>
       <ListSection className="p-4">
         {data?.map(connection => (
-          <ListRow key={connection.id} title={`Open ${connection.name}`} onPress={() => openWorkspace(connection)} />
+          <ListRow
+            key={connection.id}
+            title={`Open ${connection.name}`}
+            onPress={() => openWorkspace(connection)}
+          />
         ))}
       </ListSection>
     </Screen>

@@ -3,5 +3,9 @@ import { t } from '../../i18n';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
 
 export function DashboardsNavigator(): ReactNode {
-  return <WorkspaceScreen title={t('workspace.tabs.Dashboards')}>{null}</WorkspaceScreen>;
+  return (
+    <WorkspaceScreen title={t('workspace.tabs.Dashboards')}>
+      {null}
+    </WorkspaceScreen>
+  );
 }

@@ -1,1 +1,4 @@
-export type DashboardsRoutes = { DashboardList: undefined; Dashboard: { dashboardId: string } };
+export type DashboardsRoutes = {
+  DashboardList: undefined;
+  Dashboard: { dashboardId: string };
+};

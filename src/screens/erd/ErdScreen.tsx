@@ -3,5 +3,7 @@ import { t } from '../../i18n';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
 
 export function ErdScreen(): ReactNode {
-  return <WorkspaceScreen title={t('workspace.tabs.Erd')}>{null}</WorkspaceScreen>;
+  return (
+    <WorkspaceScreen title={t('workspace.tabs.Erd')}>{null}</WorkspaceScreen>
+  );
 }

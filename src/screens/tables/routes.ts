@@ -1,1 +1,4 @@
-export type TablesRoutes = { TableList: undefined; TableView: { tableName: string } };
+export type TablesRoutes = {
+  TableList: undefined;
+  TableView: { tableName: string };
+};

@@ -14,8 +14,12 @@ export function ChooseDatabaseScreen(): ReactNode {
       <ConnectionBanner />
       <ScrollView keyboardShouldPersistTaps="handled">
         <View className="w-full max-w-[560px] gap-3 self-center px-4 py-6">
-          <Text role="heading" variant="display">{t('workspace.databases.title')}</Text>
-          <Text tone="muted" className="pb-2">{t('workspace.databases.explanation')}</Text>
+          <Text role="heading" variant="display">
+            {t('workspace.databases.title')}
+          </Text>
+          <Text tone="muted" className="pb-2">
+            {t('workspace.databases.explanation')}
+          </Text>
           <DatabaseList />
         </View>
       </ScrollView>

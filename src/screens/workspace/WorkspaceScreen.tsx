@@ -21,10 +21,15 @@ interface Props {
 export function WorkspaceScreen({ children, ...titleProps }: Props): ReactNode {
   const { isTablet } = useLayout();
   return (
-    <Screen edges={isTablet ? ['top', 'right', 'bottom'] : ['top', 'left', 'right']}>
+    <Screen
+      edges={isTablet ? ['top', 'right', 'bottom'] : ['top', 'left', 'right']}
+    >
       {!isTablet && <ConnectionHeader />}
       {(isTablet || titleProps.title !== undefined) && (
-        <TitleBar {...titleProps} trailing={isTablet && <ConnectionSummary />} />
+        <TitleBar
+          {...titleProps}
+          trailing={isTablet && <ConnectionSummary />}
+        />
       )}
       <ConnectionBanner />
       <View className="flex-1">{children}</View>

@@ -20,13 +20,30 @@ export function AccountButton({ isCompact = false }: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={account ? t('workspace.accountWithCredits', { credits }) : t('common.account')}
+      aria-label={
+        account
+          ? t('workspace.accountWithCredits', { credits })
+          : t('common.account')
+      }
       onPress={() => navigation.navigate('Account')}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-3 active:opacity-60 ${isCompact ? '' : 'px-6'}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-3 active:opacity-60 ${
+        isCompact ? '' : 'px-6'
+      }`}
     >
-      {!(isCompact && account) && <Icon icon={CircleUserRound} tone="muted" size={22} />}
-      {!isCompact && <Text numberOfLines={1} className="flex-1">{t('common.account')}</Text>}
-      {account && <Badge label={credits} tone={account.creditBalance > 0 ? 'link' : 'warning'} />}
+      {!(isCompact && account) && (
+        <Icon icon={CircleUserRound} tone="muted" size={22} />
+      )}
+      {!isCompact && (
+        <Text numberOfLines={1} className="flex-1">
+          {t('common.account')}
+        </Text>
+      )}
+      {account && (
+        <Badge
+          label={credits}
+          tone={account.creditBalance > 0 ? 'link' : 'warning'}
+        />
+      )}
     </Pressable>
   );
 }

@@ -6,13 +6,21 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { TAB_ICONS, type TabName } from '../tab-icons';
 
-export function BottomTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function BottomTabs({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
   const tabNames = state.routeNames as TabName[];
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-sidebar"
-      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       {tabNames.map((name, index) => {
         const isSelected = index === state.index;
@@ -26,7 +34,13 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps): Re
             className="min-h-[52px] flex-1 items-center justify-center gap-1 active:opacity-60"
           >
             <Icon icon={TAB_ICONS[name]} tone={tone} size={22} />
-            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} className="font-semibold">
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="font-semibold"
+            >
               {t(`workspace.tabs.${name}`)}
             </Text>
           </Pressable>

@@ -16,13 +16,29 @@ export function ConnectionBanner(): ReactNode {
   const reconnect = useWorkspaceStore(state => state.reconnect);
 
   if (!isOnline) {
-    return <Banner icon={WifiOff} tone="warning" title={t('common.noNetwork')} message={t('workspace.offline')} className="mx-4 my-2" />;
+    return (
+      <Banner
+        icon={WifiOff}
+        tone="warning"
+        title={t('common.noNetwork')}
+        message={t('workspace.offline')}
+        className="mx-4 my-2"
+      />
+    );
   }
   if (status !== 'disconnected' && status !== 'failed') {
     return null;
   }
-  const description = error ? describeError(error, connection) : { title: t('workspace.status.disconnected') };
+  const description = error
+    ? describeError(error, connection)
+    : { title: t('workspace.status.disconnected') };
   return (
-    <Banner icon={Unplug} tone="danger" action={{ label: t('workspace.reconnect'), onPress: reconnect }} className="mx-4 my-2" {...description} />
+    <Banner
+      icon={Unplug}
+      tone="danger"
+      action={{ label: t('workspace.reconnect'), onPress: reconnect }}
+      className="mx-4 my-2"
+      {...description}
+    />
   );
 }

@@ -20,8 +20,17 @@ export function ConnectionStatus(): ReactNode {
   const tone = STATUS_TONES[status];
   return (
     <View className="flex-row items-center gap-1.5">
-      <View className="h-2 w-2 rounded-full" style={{ backgroundColor: palette[tone] }} />
-      <Text aria-live="polite" variant="footnote" tone={tone} numberOfLines={1} className="font-semibold">
+      <View
+        className="h-2 w-2 rounded-full"
+        style={{ backgroundColor: palette[tone] }}
+      />
+      <Text
+        aria-live="polite"
+        variant="footnote"
+        tone={tone}
+        numberOfLines={1}
+        className="font-semibold"
+      >
         {t(`workspace.status.${status}`)}
       </Text>
     </View>

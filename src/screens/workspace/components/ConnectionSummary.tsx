@@ -15,8 +15,12 @@ export function ConnectionSummary(): ReactNode {
   return (
     <View className="ml-auto flex-row items-center gap-3 pl-1">
       <ConnectionStatus />
-      {isWide && connection.ssh.enabled && <Badge icon={Lock} label={t('workspace.ssh')} />}
-      {isWide && connection.isReadOnly && <Badge tone="warning" label={t('workspace.readOnly')} />}
+      {isWide && connection.ssh.enabled && (
+        <Badge icon={Lock} label={t('workspace.ssh')} />
+      )}
+      {isWide && connection.isReadOnly && (
+        <Badge tone="warning" label={t('workspace.readOnly')} />
+      )}
       <DisconnectButton />
     </View>
   );

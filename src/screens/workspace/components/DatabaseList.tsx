@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Database from 'lucide-react-native/icons/database';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { ListSection } from '../../../components/ListSection';
 import { NoMatches } from '../../../components/NoMatches';
 import { SearchField } from '../../../components/SearchField';
 import { Skeleton } from '../../../components/Skeleton';
+import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { listDatabases } from '../../../database/list-databases';
 import { t } from '../../../i18n';
@@ -28,9 +29,17 @@ export function DatabaseList({ onSelect }: Props): ReactNode {
   const database = useWorkspaceStore(state => state.database);
   const selectDatabase = useWorkspaceStore(state => state.selectDatabase);
   const [query, setQuery] = useState('');
-  const { data: names, error, refetch } = useQuery({
+  const {
+    data: names,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['databases'],
     queryFn: session ? () => listDatabases(session) : skipToken,
+  });
+  const selection = useMutation({
+    mutationFn: selectDatabase,
+    onSuccess: onSelect,
   });
 
   if (!session) {
@@ -44,15 +53,28 @@ export function DatabaseList({ onSelect }: Props): ReactNode {
   }
   if (names.length === 0) {
     return (
-      <Banner icon={Database} tone="warning" title={t('workspace.databases.emptyTitle')} message={t('workspace.databases.emptyMessage')} />
+      <Banner
+        icon={Database}
+        tone="warning"
+        title={t('workspace.databases.emptyTitle')}
+        message={t('workspace.databases.emptyMessage')}
+      />
     );
   }
 
   function chooseDatabase(name: string): void {
-    onSelect?.();
-    if (name !== database) {
-      void selectDatabase(name);
+    if (name === database) {
+      onSelect?.();
+    } else if (!selection.isPending) {
+      selection.mutate(name);
     }
+  }
+
+  function renderAccessory(name: string): ReactNode {
+    if (selection.isPending && name === selection.variables) {
+      return <Spinner />;
+    }
+    return name === database && <Icon icon={Check} tone="link" />;
   }
 
   const matches = names.filter(name => matchesSearch(name, query));
@@ -60,16 +82,29 @@ export function DatabaseList({ onSelect }: Props): ReactNode {
   return (
     <>
       {names.length >= MIN_COUNT_FOR_SEARCH && (
-        <SearchField label={t('workspace.databases.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('workspace.databases.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
-      {matches.length === 0 && <NoMatches query={query} onClear={() => setQuery('')} />}
-      <ListSection footer={hiddenCount > 0 ? t('workspace.databases.more', { hiddenCount }) : undefined}>
+      {selection.error && <ErrorBanner error={selection.error} />}
+      {matches.length === 0 && (
+        <NoMatches query={query} onClear={() => setQuery('')} />
+      )}
+      <ListSection
+        footer={
+          hiddenCount > 0
+            ? t('workspace.databases.more', { hiddenCount })
+            : undefined
+        }
+      >
         {matches.slice(0, MAX_VISIBLE_COUNT).map(name => (
           <ListRow
             key={name}
             title={name}
             icon={Database}
-            accessory={name === database && <Icon icon={Check} tone="link" />}
+            accessory={renderAccessory(name)}
             onPress={() => chooseDatabase(name)}
           />
         ))}

@@ -14,7 +14,12 @@ import { DatabaseList } from './DatabaseList';
 const DatabaseSheet = defineSheet(({ onClose }: { onClose: () => void }) => {
   const title = t('workspace.databases.switch');
   return (
-    <Sheet label={title} kind="menu" header={<SheetTitleBar title={title} onClose={onClose} />} onClose={onClose}>
+    <Sheet
+      label={title}
+      kind="menu"
+      header={<SheetTitleBar title={title} onClose={onClose} />}
+      onClose={onClose}
+    >
       <DatabaseList onSelect={onClose} />
     </Sheet>
   );
@@ -26,7 +31,10 @@ interface Props {
   className?: string;
 }
 
-export function DatabaseSwitcher({ children, className = '' }: Props): ReactNode {
+export function DatabaseSwitcher({
+  children,
+  className = '',
+}: Props): ReactNode {
   const { name } = useOpenConnection();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -38,7 +46,9 @@ export function DatabaseSwitcher({ children, className = '' }: Props): ReactNode
     >
       <AppMark size={36} />
       <View className="shrink grow">
-        <Text variant="headline" numberOfLines={1}>{name}</Text>
+        <Text variant="headline" numberOfLines={1}>
+          {name}
+        </Text>
         {children}
       </View>
       <Icon icon={ChevronsUpDown} tone="muted" size={16} />

@@ -15,7 +15,12 @@ import { useDatabaseScope, useOpenConnection } from '../use-open-workspace';
 import { AccountButton } from './AccountButton';
 import { DatabaseSwitcher } from './DatabaseSwitcher';
 
-const TAB_LISTS = { Tables: TablesSidebar, Ask: AskSidebar, Dashboards: DashboardsSidebar, Erd: ErdSidebar };
+const TAB_LISTS = {
+  Tables: TablesSidebar,
+  Ask: AskSidebar,
+  Dashboards: DashboardsSidebar,
+  Erd: ErdSidebar,
+};
 
 function DatabaseCaption(): ReactNode {
   const connection = useOpenConnection();
@@ -30,7 +35,11 @@ function DatabaseCaption(): ReactNode {
   );
 }
 
-export function Sidebar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function Sidebar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
   const tabNames = state.routeNames as TabName[];
   const TabList = TAB_LISTS[tabNames[state.index] as TabName];
   return (
@@ -55,10 +64,19 @@ export function Sidebar({ state, navigation, insets }: BottomTabBarProps): React
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              className={`min-h-11 flex-row items-center gap-3 rounded-control px-3 active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-primary/0'}`}
+              className={`min-h-11 flex-row items-center gap-3 rounded-control px-3 active:opacity-60 ${
+                isSelected ? 'bg-primary' : 'bg-primary/0'
+              }`}
             >
-              <Icon icon={TAB_ICONS[name]} tone={isSelected ? 'white' : 'link'} size={20} />
-              <Text tone={isSelected ? 'white' : 'foreground'} className={isSelected ? 'font-semibold' : ''}>
+              <Icon
+                icon={TAB_ICONS[name]}
+                tone={isSelected ? 'white' : 'link'}
+                size={20}
+              />
+              <Text
+                tone={isSelected ? 'white' : 'foreground'}
+                className={isSelected ? 'font-semibold' : ''}
+              >
                 {t(`workspace.tabs.${name}`)}
               </Text>
             </Pressable>

@@ -14,17 +14,52 @@ interface Props {
   trailing: ReactNode;
 }
 
-export function TitleBar({ title, subtitle, onBack, actions, trailing }: Props): ReactNode {
+export function TitleBar({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  trailing,
+}: Props): ReactNode {
   const { isTablet, isWide } = useLayout();
   return (
-    <View className={`flex-row items-center gap-2 border-b border-border ${isTablet ? 'min-h-[60px] px-5' : 'min-h-12 px-4'}`}>
+    <View
+      className={`flex-row items-center gap-2 border-b border-border ${
+        isTablet ? 'min-h-[60px] px-5' : 'min-h-12 px-4'
+      }`}
+    >
       {onBack && (
-        <Button variant="text" size="small" icon={ChevronLeft} isIconOnly label={t('common.back')} onPress={onBack} className="-ml-3 -mr-1" />
+        <Button
+          variant="text"
+          size="small"
+          icon={ChevronLeft}
+          isIconOnly
+          label={t('common.back')}
+          onPress={onBack}
+          className="-ml-3 -mr-1"
+        />
       )}
-      <View className={`shrink pr-1 ${isWide ? 'flex-row items-baseline gap-3' : ''} ${isTablet ? '' : 'grow'}`}>
-        <Text role="heading" variant="headline" numberOfLines={1} className="shrink">{title}</Text>
+      <View
+        className={`shrink pr-1 ${
+          isWide ? 'flex-row items-baseline gap-3' : ''
+        } ${isTablet ? '' : 'grow'}`}
+      >
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {title}
+        </Text>
         {subtitle ? (
-          <Text variant={isWide ? 'footnote' : 'caption'} tone="muted" numberOfLines={1}>{subtitle}</Text>
+          <Text
+            variant={isWide ? 'footnote' : 'caption'}
+            tone="muted"
+            numberOfLines={1}
+          >
+            {subtitle}
+          </Text>
         ) : null}
       </View>
       {actions}
