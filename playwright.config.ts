@@ -7,12 +7,13 @@ const VIEWPORTS = {
   landscape: { width: 1194, height: 834 },
 };
 
-const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
-  (['light', 'dark'] as const).map(colorScheme => ({
-    name: `screenshots-${size}-${colorScheme}`,
-    testMatch: '*.screens.ts',
-    use: { viewport, colorScheme },
-  })),
+const screenshotProjects = Object.entries(VIEWPORTS).flatMap(
+  ([size, viewport]) =>
+    (['light', 'dark'] as const).map(colorScheme => ({
+      name: `screenshots-${size}-${colorScheme}`,
+      testMatch: '*.screens.ts',
+      use: { viewport, colorScheme },
+    })),
 );
 
 export default defineConfig({
@@ -32,5 +33,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     timezoneId: 'Europe/Berlin',
   },
-  projects: [{ name: 'flows', testMatch: '*.spec.ts', use: { viewport: VIEWPORTS.landscape } }, ...screenshotProjects],
+  projects: [
+    {
+      name: 'flows',
+      testMatch: '*.spec.ts',
+      use: { viewport: VIEWPORTS.landscape },
+    },
+    ...screenshotProjects,
+  ],
 });

@@ -19,12 +19,18 @@ export async function startFlaskServer(
   { serverArguments = [], environment, onOutput }: FlaskOptions,
 ): Promise<{ url: string; stop: () => Promise<void> }> {
   if (!existsSync(PYTHON_PATH)) {
-    throw new PrerequisiteError("Install the server's packages: poetry -C server install");
+    throw new PrerequisiteError(
+      "Install the server's packages: poetry -C server install",
+    );
   }
-  const child = spawn(PYTHON_PATH, ['-u', '-m', 'dev', '--port', String(port), ...serverArguments], {
-    cwd: SERVER_DIRECTORY,
-    env: { ...process.env, ...environment },
-  });
+  const child = spawn(
+    PYTHON_PATH,
+    ['-u', '-m', 'dev', '--port', String(port), ...serverArguments],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, ...environment },
+    },
+  );
   for (const output of [child.stdout, child.stderr]) {
     output.setEncoding('utf8').on('data', onOutput);
   }

@@ -18,7 +18,9 @@ function loadOrCreateKey(name: string): Promise<ImportedPrivateKey> {
   if (!existsSync(keyPath)) {
     const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
     mkdirSync(KEY_DIRECTORY, { recursive: true });
-    writeFileSync(keyPath, privateKey.export({ type: 'sec1', format: 'pem' }), { mode: 0o600 });
+    writeFileSync(keyPath, privateKey.export({ type: 'sec1', format: 'pem' }), {
+      mode: 0o600,
+    });
   }
   return importPrivateKey(readFileSync(keyPath, 'utf8'));
 }
@@ -28,7 +30,9 @@ export async function startSampleServers(
   ports: { database: number; ssh: number },
   registerCleanup: RegisterCleanup,
 ): Promise<Connection> {
-  const databaseServer = await startDatabaseServer('mariadb', { port: ports.database });
+  const databaseServer = await startDatabaseServer('mariadb', {
+    port: ports.database,
+  });
   registerCleanup(databaseServer.stop);
   await createSampleDatabase(databaseServer, 'shop');
   await runSqlScript(
@@ -64,7 +68,11 @@ export async function startSampleServers(
       username: LOGIN.username,
       authType: 'key',
       privateKey: clientKey.privateKey,
-      hostKey: { algorithm: 'ecdsa-sha2-nistp256', fingerprint: hostKey.fingerprint, trustedAt: createdAt },
+      hostKey: {
+        algorithm: 'ecdsa-sha2-nistp256',
+        fingerprint: hostKey.fingerprint,
+        trustedAt: createdAt,
+      },
     },
     isReadOnly: false,
     color: 'blue',

@@ -1,6 +1,9 @@
 import type { Connection } from '../src/connections/connection';
 import { startFlaskServer, type FlaskOptions } from './flask-server';
-import { startPreviewServer, type PreviewOptions } from './preview/preview-server';
+import {
+  startPreviewServer,
+  type PreviewOptions,
+} from './preview/preview-server';
 import { startSampleServers } from './sample-servers';
 import type { RegisterCleanup } from './system';
 
@@ -19,7 +22,10 @@ export interface Stack {
 }
 
 /** Collects cleanup functions. `runCleanups` runs each once, newest first. */
-export function createCleanupList(): { registerCleanup: RegisterCleanup; runCleanups: () => Promise<void> } {
+export function createCleanupList(): {
+  registerCleanup: RegisterCleanup;
+  runCleanups: () => Promise<void>;
+} {
   const cleanups: (() => Promise<unknown>)[] = [];
   return {
     registerCleanup: cleanup => cleanups.unshift(cleanup),
@@ -32,10 +38,16 @@ export function createCleanupList(): { registerCleanup: RegisterCleanup; runClea
 }
 
 /** Starts the API, the sample database with its SSH server, and the browser preview. */
-export async function startStack(options: StackOptions, registerCleanup: RegisterCleanup): Promise<Stack> {
+export async function startStack(
+  options: StackOptions,
+  registerCleanup: RegisterCleanup,
+): Promise<Stack> {
   const api = await startFlaskServer(options.ports.api, options.flask);
   registerCleanup(api.stop);
-  const sampleConnection = await startSampleServers(options.ports, registerCleanup);
+  const sampleConnection = await startSampleServers(
+    options.ports,
+    registerCleanup,
+  );
   const preview = await startPreviewServer({
     mode: options.previewMode,
     port: options.ports.preview,

@@ -2,7 +2,12 @@ import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { DEV_PORTS, EMPTY_PREVIEW_PORT } from './ports';
 import { createCleanupList, startStack } from './stack';
-import { PrerequisiteError, requireFreePort, stopProcess, waitUntilReady } from './system';
+import {
+  PrerequisiteError,
+  requireFreePort,
+  stopProcess,
+  waitUntilReady,
+} from './system';
 
 const { registerCleanup, runCleanups } = createCleanupList();
 let isExiting = false;
@@ -16,20 +21,36 @@ async function exitProcess(exitCode: number): Promise<void> {
 }
 
 async function startMetro(): Promise<void> {
-  const metro = spawn('react-native', ['start', '--no-interactive', '--port', String(DEV_PORTS.metro)], {
-    stdio: ['ignore', 'inherit', 'inherit'],
-  });
+  const metro = spawn(
+    'react-native',
+    ['start', '--no-interactive', '--port', String(DEV_PORTS.metro)],
+    {
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
   registerCleanup(() => stopProcess(metro));
-  await waitUntilReady(metro, () => fetch(`http://127.0.0.1:${DEV_PORTS.metro}/status`));
+  await waitUntilReady(metro, () =>
+    fetch(`http://127.0.0.1:${DEV_PORTS.metro}/status`),
+  );
 }
 
 async function main(): Promise<void> {
-  const { empty: isEmpty } = parseArgs({ options: { empty: { type: 'boolean', default: false } } }).values;
-  const ports = { ...DEV_PORTS, preview: isEmpty ? EMPTY_PREVIEW_PORT : DEV_PORTS.preview };
+  const { empty: isEmpty } = parseArgs({
+    options: { empty: { type: 'boolean', default: false } },
+  }).values;
+  const ports = {
+    ...DEV_PORTS,
+    preview: isEmpty ? EMPTY_PREVIEW_PORT : DEV_PORTS.preview,
+  };
   await Promise.all(Object.values(ports).map(requireFreePort));
 
   const { previewUrl, apiUrl, sampleConnection } = await startStack(
-    { ports, isEmpty, previewMode: 'watch', flask: { onOutput: text => process.stdout.write(text) } },
+    {
+      ports,
+      isEmpty,
+      previewMode: 'watch',
+      flask: { onOutput: text => process.stdout.write(text) },
+    },
     registerCleanup,
   );
   await startMetro();

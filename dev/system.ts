@@ -41,6 +41,17 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
+export async function requireFreePort(port: number): Promise<void> {
+  const server = net.createServer();
+  await listenOnPort(server, port).catch(cause => {
+    throw new PrerequisiteError(
+      `Port ${port} is in use. Stop the program that listens on it.`,
+      { cause },
+    );
+  });
+  await once(server.close(), 'close');
+}
+
 function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
@@ -78,3 +89,6 @@ export async function stopProcess(
     await once(child, 'exit');
   }
 }
+
+/** Adds a function to run when the development stack stops. */
+export type RegisterCleanup = (cleanup: () => Promise<unknown>) => void;

@@ -12,10 +12,14 @@ test('Disconnect returns to the connections', async ({ app, page }) => {
 
   await app.getButton('Disconnect').click();
 
-  await expect(page.getByRole('button', { name: 'Open Harbor Coffee' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Open Harbor Coffee' }),
+  ).toBeVisible();
 });
 
-test('a connection without a default database asks for one', async ({ app }) => {
+test('a connection without a default database asks for one', async ({
+  app,
+}) => {
   await app.launch([{ database: undefined }]);
   await app.openConnection();
 
@@ -24,8 +28,13 @@ test('a connection without a default database asks for one', async ({ app }) => 
   await expect(app.getText(/^shop · MariaDB/)).toBeVisible();
 });
 
-test('the sidebar header switches database', async ({ app, createDatabase }) => {
-  const { name } = await createDatabase('CREATE TABLE notes (id INT PRIMARY KEY)');
+test('the sidebar header switches database', async ({
+  app,
+  createDatabase,
+}) => {
+  const { name } = await createDatabase(
+    'CREATE TABLE notes (id INT PRIMARY KEY)',
+  );
   await app.openWorkspace('Ask');
 
   await app.getButton('Harbor Coffee, switch database').click();

@@ -2,7 +2,10 @@ import type { Services } from '../../src/services';
 import { createBridgeEndpoint } from './bridge-endpoint';
 import { BRIDGE_PATH } from './bridge-messages';
 
-type BridgedServices = Pick<Services, 'dbDriver' | 'tunnel' | 'importPrivateKey'>;
+type BridgedServices = Pick<
+  Services,
+  'dbDriver' | 'tunnel' | 'importPrivateKey'
+>;
 
 /** A browser has no TCP sockets, so these services run in the preview's Node process. */
 export async function connectBridge(): Promise<BridgedServices> {
@@ -15,11 +18,18 @@ export async function connectBridge(): Promise<BridgedServices> {
   });
 
   function createFunctionProxy(functionName: string): unknown {
-    return (...values: unknown[]) => endpoint.callFunction(functionName, values);
+    return (...values: unknown[]) =>
+      endpoint.callFunction(functionName, values);
   }
 
   function createServiceProxy(serviceName: string): unknown {
-    return new Proxy({}, { get: (_target, methodName) => createFunctionProxy(`${serviceName}.${String(methodName)}`) });
+    return new Proxy(
+      {},
+      {
+        get: (_target, methodName) =>
+          createFunctionProxy(`${serviceName}.${String(methodName)}`),
+      },
+    );
   }
 
   return {

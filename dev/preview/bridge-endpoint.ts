@@ -1,4 +1,8 @@
-import { decodeMessage, encodeMessage, type BridgeArgument } from './bridge-messages';
+import {
+  decodeMessage,
+  encodeMessage,
+  type BridgeArgument,
+} from './bridge-messages';
 
 interface BridgeEndpoint {
   callFunction(functionName: string, values: unknown[]): Promise<unknown>;
@@ -6,8 +10,14 @@ interface BridgeEndpoint {
 }
 
 /** One side of a two-way call channel. It serves `functions` and any callback that it sends. */
-export function createBridgeEndpoint(sendMessage: (text: string) => void, functions = new Map<string, Function>()): BridgeEndpoint {
-  const pendingCalls = new Map<number, Record<'resolve' | 'reject', (value: unknown) => void>>();
+export function createBridgeEndpoint(
+  sendMessage: (text: string) => void,
+  functions = new Map<string, Function>(),
+): BridgeEndpoint {
+  const pendingCalls = new Map<
+    number,
+    Record<'resolve' | 'reject', (value: unknown) => void>
+  >();
   let nextCallId = 0;
 
   function encodeArgument(value: unknown): BridgeArgument {
@@ -20,14 +30,26 @@ export function createBridgeEndpoint(sendMessage: (text: string) => void, functi
   }
 
   function decodeArgument(argument: BridgeArgument): unknown {
-    return 'value' in argument ? argument.value : (...values: unknown[]) => callFunction(argument.callbackName, values);
+    return 'value' in argument
+      ? argument.value
+      : (...values: unknown[]) => callFunction(argument.callbackName, values);
   }
 
-  function callFunction(functionName: string, values: unknown[]): Promise<unknown> {
+  function callFunction(
+    functionName: string,
+    values: unknown[],
+  ): Promise<unknown> {
     return new Promise((resolve, reject) => {
       const callId = nextCallId++;
       pendingCalls.set(callId, { resolve, reject });
-      sendMessage(encodeMessage({ type: 'call', callId, functionName, callArguments: values.map(encodeArgument) }));
+      sendMessage(
+        encodeMessage({
+          type: 'call',
+          callId,
+          functionName,
+          callArguments: values.map(encodeArgument),
+        }),
+      );
     });
   }
 

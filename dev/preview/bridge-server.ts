@@ -9,8 +9,13 @@ import { BRIDGE_PATH } from './bridge-messages';
 
 /** Serves the production driver, tunnel and key import to one page, until the page closes. */
 function servePage(socket: WebSocket): void {
-  const services = { dbDriver: createMysqlDriver(nodeTransport), tunnel: createSshTunnel(nodeTransport) };
-  const functions = new Map<string, Function>([['importPrivateKey', importPrivateKey]]);
+  const services = {
+    dbDriver: createMysqlDriver(nodeTransport),
+    tunnel: createSshTunnel(nodeTransport),
+  };
+  const functions = new Map<string, Function>([
+    ['importPrivateKey', importPrivateKey],
+  ]);
 
   for (const [serviceName, service] of Object.entries(services)) {
     const openedIds = new Set<string>();
@@ -18,7 +23,10 @@ function servePage(socket: WebSocket): void {
       openedIds.add(id);
       return Reflect.apply(service.connect, service, [id, ...values]);
     };
-    for (const [methodName, method] of Object.entries({ ...service, connect: connectAndTrack })) {
+    for (const [methodName, method] of Object.entries({
+      ...service,
+      connect: connectAndTrack,
+    })) {
       functions.set(`${serviceName}.${methodName}`, method);
     }
     socket.on('close', () => openedIds.forEach(id => service.close(id)));
@@ -30,7 +38,10 @@ function servePage(socket: WebSocket): void {
 }
 
 /** Accepts bridge connections from pages of `allowedOrigins`. Returns a function that closes them. */
-export function attachBridge(httpServer: Server, allowedOrigins: string[]): () => void {
+export function attachBridge(
+  httpServer: Server,
+  allowedOrigins: string[],
+): () => void {
   const server = new WebSocketServer({ noServer: true });
   httpServer.on('upgrade', (request, socket, head) => {
     if (request.url !== BRIDGE_PATH) {

@@ -10,13 +10,19 @@ function createStorage(prefix: string): KeyValueStorage {
   return {
     getItem: async key => localStorage.getItem(prefix + key),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
-    removeItems: async keys => keys.forEach(key => localStorage.removeItem(prefix + key)),
+    removeItems: async keys =>
+      keys.forEach(key => localStorage.removeItem(prefix + key)),
     listKeys: async () =>
-      Object.keys(localStorage).filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length)),
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length)),
   };
 }
 
-const keystores = { synced: createStorage('keystore:synced:'), device: createStorage('keystore:device:') };
+const keystores = {
+  synced: createStorage('keystore:synced:'),
+  device: createStorage('keystore:device:'),
+};
 
 /** Not encrypted: the preview is for sample data. */
 const secureStorage: SecureStorage = {
@@ -31,13 +37,16 @@ const networkStatus: NetworkStatus = {
   subscribe(listener) {
     const events = ['online', 'offline'];
     events.forEach(event => window.addEventListener(event, listener));
-    return () => events.forEach(event => window.removeEventListener(event, listener));
+    return () =>
+      events.forEach(event => window.removeEventListener(event, listener));
   },
 };
 
 const files: Files = {
   async pickTextFile(maxByteCount) {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+    });
     await new Promise(resolve => {
       input.onchange = resolve;
       input.oncancel = resolve;
@@ -45,13 +54,18 @@ const files: Files = {
     });
     const file = input.files?.[0];
     if (file && file.size > maxByteCount) {
-      throw new RangeError(`File size=${file.size} exceeds maxByteCount=${maxByteCount}`);
+      throw new RangeError(
+        `File size=${file.size} exceeds maxByteCount=${maxByteCount}`,
+      );
     }
     return file?.text() ?? null;
   },
   async shareTextFile({ name, mimeType, text }) {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
+    Object.assign(document.createElement('a'), {
+      href,
+      download: name,
+    }).click();
   },
 };
 

@@ -13,7 +13,9 @@ import { createBrowserServices } from './browser-services';
 const INITIALIZED_KEY = 'preview:initialized';
 
 // BottomSheetTextInput calls this method, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
 
 async function saveInitialConnections(services: Services): Promise<void> {
   const response = await fetch('/initial-connections.json');
@@ -28,7 +30,9 @@ async function main(): Promise<void> {
   if (!window.localStorage.getItem(INITIALIZED_KEY)) {
     await saveInitialConnections(services);
   }
-  createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <App services={services} />,
+  );
 }
 
 void main();

@@ -16,9 +16,15 @@ export interface PreviewOptions {
 
 function createConnectionsPlugin(connections: Connection[]): Plugin {
   function addRoute(server: { middlewares: Connect.Server }): void {
-    server.middlewares.use('/initial-connections.json', (_request, response) => response.end(JSON.stringify(connections)));
+    server.middlewares.use('/initial-connections.json', (_request, response) =>
+      response.end(JSON.stringify(connections)),
+    );
   }
-  return { name: 'initial-connections', configureServer: addRoute, configurePreviewServer: addRoute };
+  return {
+    name: 'initial-connections',
+    configureServer: addRoute,
+    configurePreviewServer: addRoute,
+  };
 }
 
 async function buildViteConfig(options: PreviewOptions): Promise<InlineConfig> {
@@ -27,7 +33,12 @@ async function buildViteConfig(options: PreviewOptions): Promise<InlineConfig> {
     host: '127.0.0.1',
     port: options.port,
     strictPort: true,
-    proxy: { '/api/': { target: options.apiUrl, rewrite: (url: string) => url.slice('/api'.length) } },
+    proxy: {
+      '/api/': {
+        target: options.apiUrl,
+        rewrite: (url: string) => url.slice('/api'.length),
+      },
+    },
   };
   return {
     configFile: false,
@@ -35,17 +46,26 @@ async function buildViteConfig(options: PreviewOptions): Promise<InlineConfig> {
     mode: 'development',
     logLevel: 'error',
     plugins: [
-      rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
+      rnw({
+        jsxImportSource: 'nativewind',
+        babel: { plugins: ['react-native-worklets/plugin'] },
+      }),
       createConnectionsPlugin(options.initialConnections),
     ],
     css: { postcss: { plugins: [tailwindcss()] } },
-    build: { outDir: path.join(__dirname, '../../build/preview'), emptyOutDir: true, minify: false },
+    build: {
+      outDir: path.join(__dirname, '../../build/preview'),
+      emptyOutDir: true,
+      minify: false,
+    },
     server: serverOptions,
     preview: serverOptions,
   };
 }
 
-export async function startPreviewServer(options: PreviewOptions): Promise<{ url: string; stop: () => Promise<void> }> {
+export async function startPreviewServer(
+  options: PreviewOptions,
+): Promise<{ url: string; stop: () => Promise<void> }> {
   const vite = await import('vite');
   const config = await buildViteConfig(options);
   const server =
@@ -53,7 +73,10 @@ export async function startPreviewServer(options: PreviewOptions): Promise<{ url
       ? await vite.createServer(config).then(devServer => devServer.listen())
       : await vite.build(config).then(() => vite.preview(config));
   const url = `http://127.0.0.1:${options.port}`;
-  const closeBridge = attachBridge(server.httpServer as Server, [url, `http://localhost:${options.port}`]);
+  const closeBridge = attachBridge(server.httpServer as Server, [
+    url,
+    `http://localhost:${options.port}`,
+  ]);
   return {
     url,
     stop: () => {

@@ -10,9 +10,17 @@ export class AppPage {
 
   /** Opens the app with one saved connection per entry, each overriding fields of the sample connection. */
   async launch(overrides = [{}]) {
-    const connections = overrides.map(fields => ({ ...this.stack.sampleConnection, id: randomUUID(), ...fields }));
-    await this.page.route('**/initial-connections.json', route => route.fulfill({ json: connections }));
-    await this.page.route('**/api/**', route => (this.isOnline ? route.fallback() : route.abort('internetdisconnected')));
+    const connections = overrides.map(fields => ({
+      ...this.stack.sampleConnection,
+      id: randomUUID(),
+      ...fields,
+    }));
+    await this.page.route('**/initial-connections.json', route =>
+      route.fulfill({ json: connections }),
+    );
+    await this.page.route('**/api/**', route =>
+      this.isOnline ? route.fallback() : route.abort('internetdisconnected'),
+    );
     await this.page.goto(this.stack.previewUrl);
   }
 
@@ -46,7 +54,9 @@ export class AppPage {
 
   async selectOption(label, optionLabel) {
     await this.page.getByRole('combobox', { name: label, exact: true }).click();
-    await this.page.getByRole('menuitem', { name: optionLabel, exact: true }).click();
+    await this.page
+      .getByRole('menuitem', { name: optionLabel, exact: true })
+      .click();
   }
 
   /** Playwright's own offline mode would also cut the bridge, which stands in for native code. */

@@ -23,7 +23,10 @@ export const test = baseTest.extend({
     page.on('pageerror', error => messages.push(error.stack));
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !BROWSER_ONLY_MESSAGES.some(pattern => pattern.test(message.text()))) {
+      if (
+        isProblem &&
+        !BROWSER_ONLY_MESSAGES.some(pattern => pattern.test(message.text()))
+      ) {
         messages.push(message.text());
       }
     });
@@ -42,7 +45,10 @@ export const test = baseTest.extend({
       if (script === undefined) {
         await createSampleDatabase(server, name);
       } else {
-        await runSqlScript(server, `CREATE DATABASE ${name}; USE ${name};\n${script}`);
+        await runSqlScript(
+          server,
+          `CREATE DATABASE ${name}; USE ${name};\n${script}`,
+        );
       }
       return { name, runSql: sql => runSqlScript(server, sql, name) };
     }),
@@ -51,17 +57,30 @@ export const test = baseTest.extend({
   captureScreen: ({ page }, provide, testInfo) =>
     provide(async name => {
       const directory = testInfo.project.name.replace('screenshots-', '');
-      await page.screenshot({ path: `build/screenshots/${directory}/${name}.png`, animations: 'disabled' });
-      expect.soft(await page.evaluate(findUnlabelledControls), name).toEqual([]);
+      await page.screenshot({
+        path: `build/screenshots/${directory}/${name}.png`,
+        animations: 'disabled',
+      });
+      expect
+        .soft(await page.evaluate(findUnlabelledControls), name)
+        .toEqual([]);
     }),
 });
 
 /** Runs in the page. */
 function findUnlabelledControls() {
-  return [...document.querySelectorAll('[tabindex="0"], button, input, textarea')]
-    .filter(element => element.offsetHeight > 0 && !element.closest('[aria-hidden="true"]'))
+  return [
+    ...document.querySelectorAll('[tabindex="0"], button, input, textarea'),
+  ]
+    .filter(
+      element =>
+        element.offsetHeight > 0 && !element.closest('[aria-hidden="true"]'),
+    )
     .filter(element => {
-      const control = element.closest('[role="combobox"]') ?? element.querySelector('[role="menuitem"]') ?? element;
+      const control =
+        element.closest('[role="combobox"]') ??
+        element.querySelector('[role="menuitem"]') ??
+        element;
       const hasRole = control.matches('[role], button, input, textarea');
       return !hasRole || !(control.ariaLabel || control.textContent);
     })

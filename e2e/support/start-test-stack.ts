@@ -16,7 +16,11 @@ export default async function startTestStack() {
       ssh: await findFreePort(),
     },
     flask: {
-      serverArguments: ['--temporary', '--database', `rowbeam_e2e_${randomUUID().slice(0, 8)}`],
+      serverArguments: [
+        '--temporary',
+        '--database',
+        `rowbeam_e2e_${randomUUID().slice(0, 8)}`,
+      ],
       environment: { OPENAI_API_KEY: '' },
       onOutput: text => (flaskOutput += text),
     },
@@ -24,7 +28,9 @@ export default async function startTestStack() {
     isEmpty: false,
   };
   try {
-    process.env.TEST_STACK = JSON.stringify(await startStack(options, registerCleanup));
+    process.env.TEST_STACK = JSON.stringify(
+      await startStack(options, registerCleanup),
+    );
   } catch (error) {
     console.error(flaskOutput);
     await runCleanups();
