@@ -3,7 +3,7 @@ import '@fontsource-variable/inter/wght-italic.css';
 import '@fontsource-variable/jetbrains-mono';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 import { App } from '../../App';
 import type { Connection } from '../../src/connections/connection';
 import { saveConnection } from '../../src/connections/connection-repository';
@@ -16,6 +16,9 @@ const INITIALIZED_KEY = 'preview:initialized';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove() {} });
 
 async function saveInitialConnections(services: Services): Promise<void> {
   const response = await fetch('/initial-connections.json');

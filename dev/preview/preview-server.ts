@@ -48,6 +48,8 @@ async function buildViteConfig(options: PreviewOptions): Promise<InlineConfig> {
     plugins: [
       rnw({
         jsxImportSource: 'nativewind',
+        // Babel skips every package but those with JSX or worklets in their published code.
+        exclude: /node_modules\/(?!react-native-(?!web)|@gorhom)/,
         babel: { plugins: ['react-native-worklets/plugin'] },
       }),
       createConnectionsPlugin(options.initialConnections),

@@ -11,6 +11,7 @@ const BROWSER_ONLY_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /TouchableWithoutFeedback is deprecated/,
+  /could not find scrollable ref/,
 ];
 
 export const test = baseTest.extend({

@@ -72,6 +72,7 @@ export function Select<Value extends string>({
         inverted={false}
         maxHeight={300}
         activeColor={palette.card}
+        backgroundColor="#00000055"
         style={{ minHeight: 44 }}
         selectedTextProps={{ numberOfLines: 1 }}
         selectedTextStyle={{
