@@ -20,6 +20,8 @@ export const EXACT_MATCH = 1;
 const SIMILAR_MATCH = 0.5;
 const MIN_SIMILAR_LENGTH = 4;
 const MAX_SUFFIX_LENGTH = 1;
+const NO_MATCH: IdentifierMatch = { termMatches: [], coverage: 0 };
+const NUMBER = /^\d+$/;
 
 const STOP_WORDS = createWordSet(`
   a all an and any are as at be been by did do does each for from give had has have how i in is it
@@ -50,7 +52,10 @@ export function createIdentifierMatcher(
         strengthSum += matches[0]?.strength ?? 0;
       }
     }
-    return { termMatches, coverage: strengthSum / Math.max(termCount, 1) };
+    // A number alone is no evidence: "top 5" does not refer to `backup_5`.
+    return termMatches.every(({ term }) => NUMBER.test(term))
+      ? NO_MATCH
+      : { termMatches, coverage: strengthSum / termCount };
   });
 }
 

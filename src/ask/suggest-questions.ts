@@ -18,8 +18,9 @@ const CATEGORY_NAME =
 /** Tables that frameworks keep for themselves. */
 const INTERNAL_TABLE_NAME =
   /^_|migration|^(?:alembic|ar_internal|django|flyway)_|^databasechangelog/i;
+const SINGULAR_ENDING_IN_S = /(?:alias|bonus|bus|campus|status)$/;
 const UNCHANGED_PLURAL =
-  /(?:[^su]s|[^a-z]|ed|children|data|equipment|feedback|history|info|information|inventory|media|meta|people|staff|stock)$/;
+  /(?:[^s]s|[^a-z]|ed|children|data|equipment|feedback|history|info|information|inventory|media|meta|people|staff|stock)$/;
 
 /** Builds up to three starter questions about the schema's most central tables. */
 export function suggestQuestions(
@@ -136,7 +137,7 @@ function humanizeName(name: string): string {
 
 function humanizeTable(table: Table): string {
   const words = humanizeName(table.name).replace(/^tbl /, '');
-  if (UNCHANGED_PLURAL.test(words)) {
+  if (UNCHANGED_PLURAL.test(words) && !SINGULAR_ENDING_IN_S.test(words)) {
     return words;
   }
   return /(?:s|x|z|ch|sh)$/.test(words)

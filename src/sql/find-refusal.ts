@@ -13,6 +13,8 @@ import {
 } from './tokens';
 
 const SETTING_HINT = /\b(?:SET_VAR|MAX_EXECUTION_TIME|RESOURCE_GROUP)\b/i;
+/** MySQL discards a number such as `1.e` and reads the character after it as an operator. */
+const EMPTY_EXPONENT = /\.\d*e[+-]?$/i;
 const LOCK_FUNCTIONS = createWordSet(`
   GET_LOCK RELEASE_ALL_LOCKS RELEASE_LOCK SERVICE_GET_READ_LOCKS
   SERVICE_GET_WRITE_LOCKS`);
@@ -50,6 +52,9 @@ function getTokenRefusal(
   }
   if (token.kind === 'comment') {
     return getCommentRefusal(token);
+  }
+  if (token.kind === 'number' && EMPTY_EXPONENT.test(token.text)) {
+    return 'unknownStatement';
   }
   if (!token.isUnterminated) {
     return undefined;

@@ -13,11 +13,11 @@ const SINGLE_QUOTE = /['‘’‚‛]/;
 const DOUBLE_QUOTE = /["“”„‟«»]/;
 /** What follows an apostrophe: the rest of a word (O’Brien), or words and the closing quote (‘kids’ menu’). */
 const TEXT_AFTER_APOSTROPHE = /[\p{L}\d]| [\p{L}\d ]*[\p{L}\d%.!?]’/uy;
+/** Smart Punctuation turns the two hyphens of a comment into a long dash. */
+const LONG_DASH_COMMENT = /[\u2014\u2015][ \t\u00a0](.*)/y;
 
 /** An invisible character that matches none of these has no width, and is removed. */
 const REPLACEMENTS: [RegExp, string][] = [
-  [SINGLE_QUOTE, "'"],
-  [DOUBLE_QUOTE, '"'],
   [/[\u2014\u2015]/, '--'],
   [/[\u2010-\u2013\u2212]/, '-'],
   [/\u2026/, '...'],
@@ -74,12 +74,37 @@ function correctToken(
     token.kind === 'smartPunctuation' ||
     token.kind === 'invisibleCharacter'
   ) {
-    const entry = REPLACEMENTS.find(([pattern]) => pattern.test(token.text));
-    const replacement = { text: entry?.[1] ?? '', end: token.end };
-    return correctQuotedText(sql, token.start, dialect) ?? replacement;
+    return correctCharacter(sql, token, dialect);
   }
   return token.isUnterminated
     ? correctQuotedText(sql, token.start, dialect)
+    : undefined;
+}
+
+function correctCharacter(
+  sql: string,
+  { text, start, end }: Token,
+  dialect: Dialect,
+): Correction {
+  const quote = straightenQuote(text);
+  if (quote !== text) {
+    // Without a closing quote, the rest of the text is inside the string.
+    return (
+      correctQuotedText(sql, start, dialect) ?? {
+        text: quote + sql.slice(end),
+        end: sql.length,
+      }
+    );
+  }
+  const entry = REPLACEMENTS.find(([pattern]) => pattern.test(text));
+  return correctComment(sql, start) ?? { text: entry?.[1] ?? '', end };
+}
+
+function correctComment(sql: string, start: number): Correction | undefined {
+  LONG_DASH_COMMENT.lastIndex = start;
+  const match = LONG_DASH_COMMENT.exec(sql);
+  return match
+    ? { text: `-- ${match[1]}`, end: LONG_DASH_COMMENT.lastIndex }
     : undefined;
 }
 

@@ -45,7 +45,10 @@ export function planRowLimit(
     }
   }
   const lastToken = tokens.at(-1);
-  return lastToken && { offset: lastToken.end, text: separator + clause };
+  // After two hyphens, the separator would turn the clause into a comment.
+  return lastToken && lastToken.text !== '-'
+    ? { offset: lastToken.end, text: separator + clause }
+    : undefined;
 }
 
 /** Returns the tokens of the main query, without its WITH clause, enclosing parentheses and subqueries. */

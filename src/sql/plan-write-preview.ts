@@ -66,15 +66,25 @@ export function planWritePreview(
     isRepeatable(withClause) &&
     canPreviewClauses(clauses);
   const { maxRowCount = DEFAULT_PREVIEW_ROW_COUNT } = options;
+  const queries = isExact
+    ? buildQueries(check.sql, withClause, clauses, maxRowCount)
+    : undefined;
   return {
     verb,
     target,
     isWhereMissing: clauses.where === undefined,
     assignedColumns: clauses.assignedColumns,
-    preview: isExact
-      ? buildQueries(check.sql, withClause, clauses, maxRowCount)
-      : undefined,
+    preview: queries && areReads(queries, options) ? queries : undefined,
   };
+}
+
+/** The queries run without confirmation, and a malformed write can hold a clause that is valid in a SELECT. */
+function areReads(
+  { countSql, rowsSql }: WritePreviewQueries,
+  options: SqlOptions,
+): boolean {
+  // `rowsSql` has every copied clause of `countSql`.
+  return checkStatement(rowsSql ?? countSql, options).kind === 'read';
 }
 
 function canPreviewClauses({

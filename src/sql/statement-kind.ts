@@ -31,7 +31,7 @@ export type RefusalReason =
   | 'storedCode'
   /** Accounts, privileges, maintenance, replication and other server-wide statements. */
   | 'administration'
-  /** The text starts with no SQL verb. */
+  /** The text is not SQL: it starts with no known verb, or has a malformed number. */
   | 'unknownStatement';
 
 export type StatementKind =

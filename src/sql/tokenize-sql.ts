@@ -47,7 +47,7 @@ const ASCII_WORD = /^\w+$/;
 const VARIABLE = new RegExp(`@@?(?:${WORD_CHARACTER}+|\\.+)*`, 'y');
 // A decimal point or an exponent ends a number wherever its digits end: 1.5INTO is two tokens, 15INTO is one name.
 const NUMBER = new RegExp(
-  `(?:\\d+\\.\\d*|\\.\\d+)(?:[eE][+-]?\\d+)?|\\d+[eE][+-]?\\d+|(?:0x[\\da-fA-F]+|0b[01]+|\\d+)(?!${WORD_CHARACTER})`,
+  `(?:\\d+\\.\\d*|\\.\\d+)(?:[eE][+-]?\\d*)?|\\d+[eE][+-]?\\d+|(?:0x[\\da-fA-F]+|0b[01]+|\\d+)(?!${WORD_CHARACTER})`,
   'y',
 );
 // Two hyphens start a comment only before a space, a control character or the end of the text.
