@@ -1,1 +1,6 @@
-export const ask = {} as const;
+import { refusals } from './ask-refusals';
+
+export const ask = {
+  refusals,
+  sql: { label: 'SQL', correct: 'Correct' },
+} as const;
