@@ -15,7 +15,6 @@ const BROWSER_ONLY_MESSAGES = [
 ];
 
 export const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
   stack: ({}, provide) => provide(JSON.parse(process.env.TEST_STACK)),
 
   /** Fails the test if the app logs an error or warning. */

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createCleanupList, startStack } from '../../dev/stack';
 import { findFreePort } from '../../dev/system';
 
@@ -16,11 +15,7 @@ export default async function startTestStack() {
       ssh: await findFreePort(),
     },
     flask: {
-      serverArguments: [
-        '--temporary',
-        '--database',
-        `rowbeam_e2e_${randomUUID().slice(0, 8)}`,
-      ],
+      serverArguments: ['--temporary'],
       environment: { OPENAI_API_KEY: '' },
       onOutput: text => (flaskOutput += text),
     },
