@@ -7,7 +7,7 @@ import {
   type IdentifierMatch,
 } from './match-terms';
 
-interface SelectableTable {
+export interface SelectableTable {
   name: string;
   columns: readonly { name: string }[];
   foreignKeys: readonly { refTable: string }[];
