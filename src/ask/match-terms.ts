@@ -41,12 +41,16 @@ export function createIdentifierMatcher(
   const matchWord = memoize((word: string) =>
     extractTerms(word).map(term => matchTerm(term, questionTerms)),
   );
+  const matchSegment = memoize((segment: string) =>
+    splitWords(segment).flatMap(word => matchWord(word)),
+  );
   return memoize((identifier: string) => {
     const termMatches: TermMatch[] = [];
     let termCount = 0;
     let strengthSum = 0;
-    for (const word of splitWords(identifier)) {
-      for (const matches of matchWord(word)) {
+    // Segments repeat across a schema, so most are split and compared only once.
+    for (const segment of identifier.split('_')) {
+      for (const matches of matchSegment(segment)) {
         termMatches.push(...matches);
         termCount++;
         strengthSum += matches[0]?.strength ?? 0;
