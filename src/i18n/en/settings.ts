@@ -1,1 +1,3 @@
-export const settings = {} as const;
+export const settings = {
+  saveFailed: 'Couldn’t save this setting',
+} as const;

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { useSettingsStore } from '../../stores/settings-store';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 
 interface Props {
@@ -7,6 +8,10 @@ interface Props {
 }
 
 export function SettingsProvider({ children }: Props): ReactNode {
+  const loadSettings = useSettingsStore(state => state.loadSettings);
+  useEffect(() => {
+    void loadSettings();
+  }, [loadSettings]);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return <ThemeProvider scheme={scheme}>{children}</ThemeProvider>;
 }

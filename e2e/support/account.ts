@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+
+/** Parallel tests share one server, so each needs its own address. */
+export function createEmail() {
+  return `maya.${randomUUID().slice(0, 6)}@harbor.example`;
+}
+
+/** Creates an account on the server, or sets its balance. Returns a token. */
+export async function setServerBalance(app, email, creditBalance) {
+  const response = await app.page.request.post(
+    `${app.stack.apiUrl}/dev/accounts`,
+    {
+      data: { email, creditBalance },
+    },
+  );
+  await expect(response).toBeOK();
+  return (await response.json()).token;
+}
+
+export async function fetchSignInCode(app, email) {
+  const response = await app.page.request.get(
+    `${app.stack.apiUrl}/dev/sign-in-code`,
+    {
+      params: { email },
+    },
+  );
+  return (await response.json()).code;
+}
+
+/** Call before `app.launch`. Stores a session for a new account, and returns its email and token. */
+export async function startSignedIn(
+  app,
+  { creditBalance = 3, isAiAllowed = false } = {},
+) {
+  const email = createEmail();
+  const token = await setServerBalance(app, email, creditBalance);
+  const records = {
+    'keystore:device:account/session': { token, email },
+    'storage:account/balance': creditBalance,
+    'storage:settings': {
+      theme: 'system',
+      isAppLockEnabled: false,
+      isAiAllowed,
+      isUsageShared: false,
+    },
+  };
+  await app.page.addInitScript(dataByKey => {
+    // The script also runs on a reload, which must keep what the test has changed.
+    if (localStorage.getItem('storage:settings') === null) {
+      for (const [key, data] of Object.entries(dataByKey)) {
+        localStorage.setItem(key, JSON.stringify({ version: 1, data }));
+      }
+    }
+  }, records);
+  return { email, token };
+}
+
+/** Submits `email` on the open Sign in screen, and waits for the code field. */
+export async function requestSignInCode(app, email) {
+  await app.page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await app.getButton('Send code').click();
+  await expect(getCodeField(app)).toBeVisible();
+}
+
+export function getCodeField(app) {
+  return app.page.getByRole('textbox', { name: 'Sign-in code' });
+}
+
+/** Completes the open Sign in screen as a new account with `creditBalance`. Returns its email. */
+export async function completeSignIn(app, { creditBalance = 3 } = {}) {
+  const email = createEmail();
+  await setServerBalance(app, email, creditBalance);
+  await requestSignInCode(app, email);
+  await getCodeField(app).fill(await fetchSignInCode(app, email));
+  await expect(getCodeField(app)).toBeHidden();
+  return email;
+}
