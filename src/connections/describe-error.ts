@@ -1,3 +1,5 @@
+import { ApiError } from '../api/api-error';
+import { describeApiError } from '../api/describe-api-error';
 import { DatabaseError } from '../database/database-error';
 import { t } from '../i18n';
 import type { errors } from '../i18n/en/errors';
@@ -75,6 +77,9 @@ export function describeError(
   error: unknown,
   connection?: Connection | null,
 ): ErrorDescription {
+  if (error instanceof ApiError) {
+    return describeApiError(error);
+  }
   if (error instanceof TunnelError) {
     return describeTunnelError(error, connection?.ssh);
   }

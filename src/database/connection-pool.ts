@@ -1,12 +1,14 @@
 import type { Connector } from './connector';
-import {
-  openPooledConnection,
-  type PooledConnection,
-} from './pooled-connection';
+import type { ServerVersion } from './db-driver';
 import { createClosedError } from './session-errors';
 import { buildSetupSql } from './session-settings';
 
 const MAX_CONNECTION_COUNT = 4;
+
+export interface PooledConnection {
+  handle: string;
+  server: ServerVersion;
+}
 
 interface Waiter {
   resolve(connection: PooledConnection): void;
@@ -59,8 +61,7 @@ export class ConnectionPool {
   /** Restores the read-only state in the background, then releases. Discards the connection if that fails. */
   resetAndRelease(connection: PooledConnection): void {
     if (this.busyHandles.has(connection.handle)) {
-      const sql = buildSetupSql(connection.server);
-      this.connector.driver.runQuery(connection.handle, { sql }).then(
+      this.applySettings(connection).then(
         () => this.release(connection),
         () => this.discard(connection.handle),
       );
@@ -133,13 +134,12 @@ export class ConnectionPool {
     const handle = this.connector.createHandle();
     this.openingHandles.add(handle);
     try {
-      const connection = await openPooledConnection(
-        this.connector,
-        handle,
-        () => this.discard(handle),
+      const server = await this.connector.connect(handle, () =>
+        this.discard(handle),
       );
+      await this.applySettings({ handle, server });
       this.openingHandles.delete(handle);
-      this.assignConnection(connection);
+      this.assignConnection({ handle, server });
     } catch (error) {
       this.openingHandles.delete(handle);
       void this.discard(handle);
@@ -149,6 +149,12 @@ export class ConnectionPool {
         this.onUnavailable?.(error);
       }
     }
+  }
+
+  private async applySettings(connection: PooledConnection): Promise<void> {
+    await this.connector.driver.runQuery(connection.handle, {
+      sql: buildSetupSql(connection.server),
+    });
   }
 
   private rejectWaiters(error: unknown): void {

@@ -76,19 +76,38 @@ function buildForeignKeys(
   });
 }
 
+/**
+ * MySQL lists a composite foreign key without the columns that the account cannot read, which
+ * would link to the wrong rows. Its index is listed whole, and shows whether columns are missing.
+ */
+function isTruncated(
+  key: ForeignKey,
+  indexes: Index[],
+  isHidden: (column: string) => boolean,
+): boolean {
+  const isConfirmedBy = ({ columns }: Index): boolean =>
+    key.columns.every((column, index) => columns[index] === column) &&
+    !columns.slice(0, key.columns.length + 1).some(isHidden);
+  return (
+    indexes.some(index => index.columns.some(isHidden)) &&
+    !indexes.some(isConfirmedBy)
+  );
+}
+
 function buildTable(
   { table: name, type, rowEstimate }: SchemaRow<'tables'>,
   rows: Omit<SchemaRows, 'tables'>,
   engine: ServerVersion['engine'],
 ): Table {
   const columnNames = new Set(rows.columns.map(column => column.name));
-  // A key that includes a column which the account cannot read identifies no row.
-  const isReadable = (key: Index | ForeignKey): boolean =>
-    key.columns.every(column => columnNames.has(column));
+  const isHidden = (column: string): boolean =>
+    !columnNames.has(column) && !column.startsWith('(');
   const indexes = buildIndexes(rows.indexes);
+  // A key with a column that the account cannot read identifies no row.
   const primaryKey =
-    indexes.find(index => index.name === 'PRIMARY' && isReadable(index))
-      ?.columns ?? [];
+    indexes.find(
+      index => index.name === 'PRIMARY' && !index.columns.some(isHidden),
+    )?.columns ?? [];
   const isView = type.endsWith('VIEW');
 
   return {
@@ -111,7 +130,8 @@ function buildTable(
     primaryKey,
     indexes,
     foreignKeys: buildForeignKeys(rows.foreignKeys, rows.actions).filter(
-      isReadable,
+      key =>
+        !key.columns.some(isHidden) && !isTruncated(key, indexes, isHidden),
     ),
   };
 }

@@ -1,10 +1,10 @@
-import { ConnectionPool } from './connection-pool';
+import { ConnectionPool, type PooledConnection } from './connection-pool';
 import type { Connector } from './connector';
 import { DatabaseError } from './database-error';
 import type { DatabaseSession, ServerInfo } from './database-session';
 import { rejectOnAbort, rejectOnTimeout } from './interrupt-promise';
-import type { PooledConnection } from './pooled-connection';
 import type { QueryRequest, QueryResult } from './query';
+import { readServerInfo } from './server-info';
 import {
   createCancelledError,
   createConnectCancelledError,
@@ -55,14 +55,18 @@ export class PooledSession implements DatabaseSession {
     { database, isReadOnly, signal, onLost }: SessionOptions,
   ): Promise<PooledSession> {
     const pool = new ConnectionPool(connector);
+    const serverInfo = pool.acquire().then(async connection => {
+      const { handle, server } = connection;
+      const info = await readServerInfo(connector.driver, handle, server);
+      pool.release(connection);
+      return info;
+    });
     try {
-      const connection = await rejectOnAbort(
-        pool.acquire(),
+      const server = await rejectOnAbort(
+        serverInfo,
         signal,
         createConnectCancelledError,
       );
-      const { server } = connection;
-      pool.release(connection);
       pool.onUnavailable = onLost;
       return new PooledSession(connector, pool, server, database, isReadOnly);
     } catch (error) {
@@ -87,7 +91,7 @@ export class PooledSession implements DatabaseSession {
     let isSent = false;
     const outcome = this.runWithWriteAccess(connection => {
       isSent = !signal?.aborted;
-      return this.runner.runStatement(connection, request, signal);
+      return this.runner.runStatement(connection.handle, request, signal);
     }).catch((error: unknown) => {
       throw isSent && !isOutcomeKnown(error)
         ? new DatabaseError(
@@ -145,7 +149,7 @@ export class PooledSession implements DatabaseSession {
     this.runningReads.add(read);
     let result = this.retryIfStale(connection =>
       this.runner
-        .runStatement(connection, request, read.signal)
+        .runStatement(connection.handle, request, read.signal)
         .finally(() =>
           needsReset
             ? this.pool.resetAndRelease(connection)

@@ -2,10 +2,6 @@ import { noop } from 'es-toolkit';
 import type { ConnectionPool } from './connection-pool';
 import type { Connector } from './connector';
 import { rejectOnTimeout } from './interrupt-promise';
-import {
-  openControlConnection,
-  type PooledConnection,
-} from './pooled-connection';
 import type { QueryRequest, QueryResult } from './query';
 import { createCancelledError, createClosedError } from './session-errors';
 
@@ -24,23 +20,22 @@ export class StatementRunner {
 
   /** Settles with the statement's own outcome, which can be success even after `signal` is aborted. */
   async runStatement(
-    connection: PooledConnection,
+    handle: string,
     request: QueryRequest,
     signal?: AbortSignal,
   ): Promise<QueryResult> {
     if (signal?.aborted) {
       throw createCancelledError();
     }
-    const { handle } = connection;
     let isRunning = true;
-    const handleAbort = (): void => this.startKill(connection, () => isRunning);
+    const handleAbort = (): void => this.startKill(handle, () => isRunning);
     signal?.addEventListener('abort', handleAbort);
     try {
       const result = await this.connector.driver.runQuery(handle, request);
       if (result.isCapped) {
         // The server notices a closed socket only when it next sends rows.
         this.pool.remove(handle);
-        this.startKill(connection, () => true);
+        this.startKill(handle, () => true);
       }
       return result;
     } finally {
@@ -61,14 +56,11 @@ export class StatementRunner {
     );
   }
 
-  private startKill(
-    connection: PooledConnection,
-    isRunning: () => boolean,
-  ): void {
+  private startKill(handle: string, isRunning: () => boolean): void {
     const controlHandle = this.connector.createHandle();
     this.pendingKills.set(
       controlHandle,
-      this.killStatement(connection, controlHandle, isRunning).finally(() =>
+      this.killStatement(handle, controlHandle, isRunning).finally(() =>
         this.pendingKills.delete(controlHandle),
       ),
     );
@@ -76,21 +68,16 @@ export class StatementRunner {
 
   /** If KILL cannot be sent, closing the connection still ends the wait for the statement. */
   private async killStatement(
-    connection: PooledConnection,
+    handle: string,
     controlHandle: string,
     isRunning: () => boolean,
   ): Promise<void> {
     const { driver } = this.connector;
-    const { handle } = connection;
-    const canKill = await openControlConnection(
-      this.connector,
-      controlHandle,
-      connection,
-    ).catch(() => false);
+    const server = await this.connector.connect(controlHandle).catch(noop);
     if (isRunning()) {
       // The connection is never reused, so a late KILL cannot hit another statement.
       this.pool.remove(handle);
-      if (canKill) {
+      if (server) {
         await driver.cancelQuery(handle, controlHandle).catch(noop);
       }
       await driver.close(handle);

@@ -7,7 +7,7 @@ import type {
 import type { QueryRequest, QueryResult } from '../../src/database/query';
 import type { Table } from '../../src/database/schema';
 import { buildSchemaSql } from '../../src/database/schema-query';
-import { SERVER_SETTINGS_SQL } from '../../src/database/pooled-connection';
+import { SERVER_SETTINGS_SQL } from '../../src/database/server-info';
 import { SAMPLE_DATABASE, SAMPLE_TABLES } from './sample-schema';
 import { listSchemaRows } from './schema-rows';
 
@@ -35,7 +35,6 @@ export function buildResult(columns, rows, overrides = {}): QueryResult {
 /** Answers the session's own statements from `tables`, and others from `onQuery` or with an empty result. */
 export class FakeDbDriver implements DbDriver {
   server: ServerVersion = { engine: 'mariadb', version: '10.11.19' };
-  serverIdentity = 'db-1:3306:1';
   sqlMode = 'STRICT_ALL_TABLES';
   timeZone = 'UTC';
   databases = [SAMPLE_DATABASE];
@@ -179,7 +178,7 @@ export class FakeDbDriver implements DbDriver {
       return [];
     }
     if (sql === SERVER_SETTINGS_SQL) {
-      return [[this.serverIdentity, this.sqlMode, 'SYSTEM', this.timeZone]];
+      return [[this.sqlMode, 'SYSTEM', this.timeZone]];
     }
     if (sql === 'SHOW DATABASES') {
       return this.databases.map(name => [name]);
