@@ -1,0 +1,14 @@
+export interface GridColumn {
+  /** Need not be unique. */
+  name: string;
+  isNumeric: boolean;
+  /** A second header line, such as the column's type. */
+  caption?: string;
+  isPrimaryKey?: boolean;
+  isForeignKey?: boolean;
+}
+
+export interface GridSort {
+  columnIndex: number;
+  direction: 'ascending' | 'descending';
+}
