@@ -14,10 +14,6 @@ export class ChallengeRejectedError extends TunnelError {
   }
 }
 
-export function createLostError(message: string): DatabaseError {
-  return new DatabaseError('connectionLost', message);
-}
-
 export function createOfflineError(): DatabaseError {
   return new DatabaseError('offline', 'Device has no network');
 }

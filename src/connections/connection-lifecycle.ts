@@ -1,9 +1,8 @@
 import { noop } from 'es-toolkit';
 import type { PooledSession } from '../database/pooled-session';
-import { createClosedError } from '../database/session-errors';
+import { createClosedError, createLostError } from '../database/session-errors';
 import type { Services } from '../services';
 import {
-  createLostError,
   createOfflineError,
   isConnectCancelled,
   toError,

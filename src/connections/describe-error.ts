@@ -5,7 +5,7 @@ import { t } from '../i18n';
 import type { errors } from '../i18n/en/errors';
 import { TunnelError } from '../ssh/tunnel-error';
 import { UnreadableRecordError } from '../storage/record-format';
-import { ChallengeRejectedError, isDatabaseRefused } from './connect-errors';
+import { ChallengeRejectedError } from './connect-errors';
 import type { Connection } from './connection';
 
 export interface ErrorDescription {
@@ -17,6 +17,25 @@ export interface ErrorDescription {
 }
 
 type DescriptionKey = Exclude<keyof typeof errors, 'fingerprintChange'>;
+
+const KEYS_BY_ERROR_NUMBER: Record<number, DescriptionKey> = {
+  1040: 'tooManyConnections',
+  1044: 'databaseDenied',
+  1054: 'unknownName',
+  1062: 'duplicateValue',
+  1064: 'syntaxError',
+  1142: 'permissionDenied',
+  1143: 'permissionDenied',
+  1146: 'unknownName',
+  1203: 'tooManyConnections',
+  1205: 'lockConflict',
+  1213: 'lockConflict',
+  1227: 'permissionDenied',
+  1317: 'statementInterrupted',
+  1451: 'rowReferenced',
+  1452: 'referenceMissing',
+  1792: 'writeInRead',
+};
 
 function getDescription(key: DescriptionKey): ErrorDescription {
   return {
@@ -55,23 +74,6 @@ function describeTunnelError(
   return description;
 }
 
-function getDatabaseErrorKey(
-  error: DatabaseError,
-  connection?: Connection | null,
-): DescriptionKey {
-  const isFromServer = error.details.errorNumber !== undefined;
-  if (error.code === 'readOnly' && (connection?.isReadOnly || !isFromServer)) {
-    return 'readOnlyConnection';
-  }
-  if (error.code === 'queryCancelled' && isFromServer) {
-    return 'statementInterrupted';
-  }
-  if (error.code !== 'unknownDatabase' && isDatabaseRefused(error)) {
-    return 'databaseDenied';
-  }
-  return error.code;
-}
-
 /** Puts an error into the user's words. `connection` makes some descriptions more specific. */
 export function describeError(
   error: unknown,
@@ -84,9 +86,9 @@ export function describeError(
     return describeTunnelError(error, connection?.ssh);
   }
   if (error instanceof DatabaseError) {
-    const { serverMessage, fingerprint } = error.details;
+    const { errorNumber = 0, serverMessage, fingerprint } = error.details;
     return {
-      ...getDescription(getDatabaseErrorKey(error, connection)),
+      ...getDescription(KEYS_BY_ERROR_NUMBER[errorNumber] ?? error.code),
       detail:
         error.code === 'tlsCertificateChanged'
           ? formatFingerprints(

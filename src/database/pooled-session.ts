@@ -1,15 +1,17 @@
 import { ConnectionPool, type PooledConnection } from './connection-pool';
-import type { Connector } from './connector';
+import { probeServer, type Connector } from './connector';
 import { DatabaseError } from './database-error';
 import type { DatabaseSession, ServerInfo } from './database-session';
 import { rejectOnAbort, rejectOnTimeout } from './interrupt-promise';
 import type { QueryRequest, QueryResult } from './query';
 import { readServerInfo } from './server-info';
 import {
+  convertWriteError,
   createCancelledError,
   createConnectCancelledError,
+  createLostError,
+  createTimeoutError,
   isConnectionDead,
-  isOutcomeKnown,
 } from './session-errors';
 import { buildWriteAccessSql, READ_TIME_LIMIT_MS } from './session-settings';
 import { StatementRunner } from './statement-runner';
@@ -92,14 +94,9 @@ export class PooledSession implements DatabaseSession {
     const outcome = this.runWithWriteAccess(connection => {
       isSent = !signal?.aborted;
       return this.runner.runStatement(connection.handle, request, signal);
-    }).catch((error: unknown) => {
-      throw isSent && !isOutcomeKnown(error)
-        ? new DatabaseError(
-            'writeOutcomeUnknown',
-            'Connection ended before the server replied to a write',
-          )
-        : error;
-    });
+    }).catch(error =>
+      Promise.reject(isSent ? convertWriteError(error) : error),
+    );
     // Once the statement is sent, only the server's reply tells whether the cancel took effect.
     return rejectOnAbort(outcome, signal, createCancelledError).catch(error =>
       isSent ? outcome : Promise.reject(error),
@@ -117,9 +114,12 @@ export class PooledSession implements DatabaseSession {
     );
   }
 
-  /** Rejects if the database does not answer. Connections that are in use report their own loss. */
+  /** Rejects if the database does not answer. */
   async checkHealth(): Promise<void> {
-    if (!this.pool.isBusy) {
+    if (this.pool.isBusy) {
+      // A pooled ping could time out merely by waiting for a slow statement.
+      await probeServer(this.connector);
+    } else {
       await this.executeRead({ sql: 'DO 1' }, { timeoutMs: PING_TIMEOUT_MS });
     }
   }
@@ -146,8 +146,10 @@ export class PooledSession implements DatabaseSession {
       throw createCancelledError();
     }
     const read = new AbortController();
+    const abortRead = (): void => read.abort();
     this.runningReads.add(read);
-    let result = this.retryIfStale(connection =>
+    signal?.addEventListener('abort', abortRead);
+    const result = this.retryIfStale(connection =>
       this.runner
         .runStatement(connection.handle, request, read.signal)
         .finally(() =>
@@ -156,25 +158,21 @@ export class PooledSession implements DatabaseSession {
             : this.pool.release(connection),
         ),
     );
-    result = rejectOnAbort(result, signal, createCancelledError);
-    result = rejectOnAbort(
-      result,
-      read.signal,
-      () => new DatabaseError('connectionLost', 'Session closed during a read'),
-    );
-    result = rejectOnTimeout(
-      result,
-      timeoutMs,
-      () =>
-        new DatabaseError(
-          'queryTimeout',
-          `Read exceeded timeoutMs=${timeoutMs}`,
-        ),
-    );
-    return result.finally(() => {
+    const createAbortError = (): Error =>
+      signal?.aborted
+        ? createCancelledError()
+        : createLostError('Session closed during a read');
+    try {
+      return await rejectOnTimeout(
+        rejectOnAbort(result, read.signal, createAbortError),
+        timeoutMs,
+        () => createTimeoutError(timeoutMs),
+      );
+    } finally {
+      signal?.removeEventListener('abort', abortRead);
       this.runningReads.delete(read);
-      read.abort();
-    });
+      abortRead();
+    }
   }
 
   /** The only place that lifts the read-only flag. Lifting it also proves that the connection is alive. */

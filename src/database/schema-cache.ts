@@ -106,15 +106,21 @@ export class SchemaCache {
         chunkCount: chunks.length,
       };
       const keys = listChunkKeys(scope, manifest);
-      for (const [index, key] of keys.entries()) {
-        await writeRecord(storage, CHUNK_FORMAT, key, chunks[index]);
+      try {
+        for (const [index, key] of keys.entries()) {
+          await writeRecord(storage, CHUNK_FORMAT, key, chunks[index]);
+        }
+        await writeRecord(
+          storage,
+          MANIFEST_FORMAT,
+          buildManifestKey(scope),
+          manifest,
+        );
+      } catch (error) {
+        // On a full store, unused chunks would take the space that dashboards need.
+        await storage.removeItems(keys);
+        throw error;
       }
-      await writeRecord(
-        storage,
-        MANIFEST_FORMAT,
-        buildManifestKey(scope),
-        manifest,
-      );
       const storedKeys = await listKeysWithPrefix(
         storage,
         buildChunkPrefix(scope),

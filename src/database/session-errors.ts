@@ -23,7 +23,7 @@ export function isConnectionDead(error: unknown): boolean {
 }
 
 /** True if the driver did not send the statement, or the server itself refused or stopped it. */
-export function isOutcomeKnown(error: unknown): boolean {
+function isOutcomeKnown(error: unknown): boolean {
   if (!(error instanceof DatabaseError)) {
     return false;
   }
@@ -31,6 +31,27 @@ export function isOutcomeKnown(error: unknown): boolean {
   return errorNumber === undefined
     ? error.code === 'notConnected'
     : !AMBIGUOUS_ERROR_NUMBERS.includes(errorNumber);
+}
+
+/** Converts the failure of a write that was handed to the driver. */
+export function convertWriteError(error: unknown): unknown {
+  return isOutcomeKnown(error)
+    ? error
+    : new DatabaseError(
+        'writeOutcomeUnknown',
+        'Connection ended before the server replied to a write',
+      );
+}
+
+export function createLostError(message: string): DatabaseError {
+  return new DatabaseError('connectionLost', message);
+}
+
+export function createTimeoutError(timeoutMs: number): DatabaseError {
+  return new DatabaseError(
+    'queryTimeout',
+    `Read exceeded timeoutMs=${timeoutMs}`,
+  );
 }
 
 export function createCancelledError(): DatabaseError {

@@ -176,12 +176,12 @@ export const errors = {
     message:
       'The query was stopped after 60 seconds. Narrow it with a filter, or add an index.',
   },
-  readOnly: {
+  writeInRead: {
     title: 'Change blocked',
     message:
       'This statement would change the database, but it was only allowed to read. Nothing was changed.',
   },
-  readOnlyConnection: {
+  readOnly: {
     title: 'This connection is read-only',
     message:
       'Nothing was changed. To make changes, turn off Read-only in the connection’s settings.',
@@ -189,6 +189,44 @@ export const errors = {
   serverError: {
     title: 'Database error',
     message: 'The database refused this request.',
+  },
+  syntaxError: {
+    title: 'SQL syntax error',
+    message:
+      'The database couldn’t read this statement. Check the SQL near the place it names.',
+  },
+  unknownName: {
+    title: 'Table or column not found',
+    message:
+      'Check the spelling. If the structure has changed, refresh the tables.',
+  },
+  permissionDenied: {
+    title: 'Permission denied',
+    message:
+      'This account isn’t allowed to do that. Ask the database’s administrator for access.',
+  },
+  duplicateValue: {
+    title: 'Value already exists',
+    message:
+      'Another row has this value, and it must be unique. Use a different one.',
+  },
+  rowReferenced: {
+    title: 'Other rows depend on this one',
+    message: 'Delete or change the rows that refer to it first.',
+  },
+  referenceMissing: {
+    title: 'Referenced row not found',
+    message: 'Choose a value that exists in the referenced table.',
+  },
+  lockConflict: {
+    title: 'The data is locked',
+    message:
+      'Another client is using the same rows or table. Try again in a moment.',
+  },
+  tooManyConnections: {
+    title: 'Too many connections',
+    message:
+      'The database has no connection to spare. Close other clients or try again later.',
   },
 
   newerRecord: {
