@@ -34,6 +34,7 @@ function buildReleaseBundle(platform: string): void {
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     ],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { saveConnection } from '../src/connections/connection-repository';
 import { setWindowSize, TABLET } from './device-events';
@@ -15,7 +15,7 @@ export async function renderApp({
     await saveConnection(services, connection);
   }
   setWindowSize(size);
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   return services;
 }
 
