@@ -3,7 +3,7 @@ import '@fontsource-variable/inter/wght-italic.css';
 import '@fontsource-variable/jetbrains-mono';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
-import { BackHandler, TextInput } from 'react-native';
+import { Appearance, BackHandler, TextInput } from 'react-native';
 import { App } from '../../App';
 import type { Connection } from '../../src/connections/connection';
 import { saveConnection } from '../../src/connections/connection-repository';
@@ -12,7 +12,8 @@ import { createBrowserServices } from './browser-services';
 
 const INITIALIZED_KEY = 'preview:initialized';
 
-// BottomSheetTextInput calls this method, which react-native-web lacks.
+// react-native-web lacks these two methods.
+Appearance.setColorScheme = () => {};
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });

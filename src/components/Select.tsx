@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { AppState, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { usePalette } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -33,6 +33,15 @@ export function Select<Value extends string>({
   placeholder = '',
 }: Props<Value>): ReactNode {
   const palette = usePalette();
+  const dropdownRef = useRef<IDropdownRef>(null);
+
+  // An open list would stay above the app lock's cover.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      dropdownRef.current?.close(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   // The list opens in a Modal, outside the theme's variables, so it takes colours from the palette.
   function renderOption(option: Option<Value>): ReactElement {
@@ -59,6 +68,7 @@ export function Select<Value extends string>({
       className="flex-1"
     >
       <Dropdown
+        ref={dropdownRef}
         testID={label}
         data={options}
         labelField="label"
