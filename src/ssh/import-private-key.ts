@@ -12,9 +12,8 @@ import { isPuttyKey, normalizePuttyKey } from './putty-key';
 const MAX_TEXT_LENGTH = 100_000;
 const PUBLIC_KEY =
   /(ssh-(rsa|dss|ed25519)|ecdsa-sha2-nistp\d+)\S{0,30}\s+AAAA|PUBLIC\s+KEY|BEGIN\s+CERTIFICATE/;
-/** The last line of a key, or the start of an OpenSSH key's body. */
-const KEY_FRAGMENT =
-  /END[A-Z\s]{1,20}PRIVATE\s+KEY|Private-MAC:|b3BlbnNzaC1rZXkt/;
+/** The last line of a PuTTY key, or the start of an OpenSSH key's body. */
+const KEY_FRAGMENT = /Private-MAC:|b3BlbnNzaC1rZXkt/;
 
 interface NormalizedKey {
   privateKey: string;
@@ -36,6 +35,12 @@ function createUnreadableKeyError(isEncrypted: boolean): PrivateKeyError {
     : new PrivateKeyError('truncated', 'Key is truncated or corrupt');
 }
 
+function requireCompleteDer(base64: string): void {
+  if (!isCompleteDer(Buffer.from(base64, 'base64'))) {
+    throw createUnreadableKeyError(false);
+  }
+}
+
 function createMissingKeyError(text: string): PrivateKeyError {
   if (KEY_FRAGMENT.test(text)) {
     return new PrivateKeyError('truncated', 'Key is truncated at its start');
@@ -51,9 +56,7 @@ function convertPkcs8Key(
   base64: string,
   passphrase?: string,
 ): string {
-  if (!isCompleteDer(Buffer.from(base64, 'base64'))) {
-    throw createUnreadableKeyError(false);
-  }
+  requireCompleteDer(base64);
   const isEncrypted = label === 'ENCRYPTED PRIVATE KEY';
   if (isEncrypted) {
     requirePassphrase(passphrase);
@@ -100,6 +103,9 @@ async function normalizePemKey(
     }
     case 'RSA PRIVATE KEY':
     case 'EC PRIVATE KEY':
+      if (!encryption) {
+        requireCompleteDer(base64);
+      }
       return {
         privateKey: encodePem(label, base64, encryption),
         isEncrypted: encryption !== undefined,

@@ -3,7 +3,7 @@ export interface PemBlock {
   label: string;
   /** The DEK-Info header of an encrypted PKCS#1 or SEC1 key: the cipher, a comma and the IV. */
   encryption?: string;
-  /** Null if the END line is missing or the body is not base64. */
+  /** Null if the BEGIN or END line is missing or the body is not base64. */
   base64: string | null;
 }
 
@@ -15,7 +15,7 @@ const ENCRYPTION_HEADERS =
 const BASE64 = /^[A-Za-z\d+/]+={0,2}$/;
 
 /** Undoes what copying adds: invisible characters, and line breaks escaped for JSON or a .env file. */
-function cleanPastedText(text: string): string {
+export function cleanPastedText(text: string): string {
   return text
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/\\[rn]/g, '\n');
@@ -37,10 +37,11 @@ export function findPemBlocks(text: string): PemBlock[] {
   const boundaries = [...cleanText.matchAll(BOUNDARY)];
   return boundaries.flatMap((boundary, index) => {
     const [line, keyword, spacedLabel = ''] = boundary;
-    if (keyword !== 'BEGIN') {
-      return [];
-    }
     const label = spacedLabel.replace(/\s+/g, ' ');
+    if (keyword === 'END') {
+      const hasBegin = boundaries[index - 1]?.[1] === 'BEGIN';
+      return hasBegin ? [] : { label, base64: null };
+    }
     const end = boundaries[index + 1];
     if (end?.[1] !== 'END') {
       return { label, base64: null };

@@ -1,16 +1,18 @@
-import { wrapBase64 } from './pem';
+import { cleanPastedText, wrapBase64 } from './pem';
 import { PrivateKeyError } from './private-key';
 
 const HEADER = /PuTTY-User-Key-File-(\d+):\s*([a-z\d-]+)/;
 const FIELDS =
-  /Encryption:\s*(none|aes256-cbc)\s+Comment:[^\S\r\n]?([^\r\n]*?)\s*Public-Lines:\s*\d+\s([^:]+)Private-Lines:\s*\d+\s([^:]+)Private-MAC:\s*([\da-f]{40})/;
+  /Encryption:\s*(none|aes256-cbc)\s*Comment:[^\S\r\n]?([^\r\n]{0,1000}?)\s*Public-Lines:([^:]+)Private-Lines:([^:]+)Private-MAC:\s*([\da-f]{40})/;
 
 export function isPuttyKey(text: string): boolean {
   return HEADER.test(text);
 }
 
+/** `body` is the line count, then base64. The count is what exceeds a multiple of four characters. */
 function encodeSection(name: string, body: string): string[] {
-  const lines = wrapBase64(body.replace(/\s/g, ''));
+  const characters = body.replace(/\s/g, '');
+  const lines = wrapBase64(characters.slice(characters.length % 4));
   return [`${name}-Lines: ${lines.length}`, ...lines];
 }
 
@@ -26,8 +28,9 @@ export function normalizePuttyKey(text: string): {
       `Unsupported PuTTY key: version=${version} algorithm=${algorithm}`,
     );
   }
+  // The MAC covers the comment, which can contain a backslash, so cleaning comes second.
   const [, encryption, comment, publicBody, privateBody, mac] =
-    FIELDS.exec(text) ?? [];
+    FIELDS.exec(text) ?? FIELDS.exec(cleanPastedText(text)) ?? [];
   if (!publicBody || !privateBody) {
     throw new PrivateKeyError('truncated', 'Incomplete PuTTY key');
   }

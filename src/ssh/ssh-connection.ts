@@ -91,6 +91,7 @@ export class SshConnection {
           void this.respondToChallenge(challenge, answerChallenge, send);
         })
         .once('ready', () => {
+          clearTimeout(this.connectTimer);
           monitorInactivity(socket, () =>
             this.fail('sshConnectionLost', 'SSH keepalives were not answered'),
           );

@@ -7,6 +7,7 @@ const { Charsets, Types } = mysql;
 
 const UNSIGNED_FLAG = 32;
 const ZEROFILL_FLAG = 64;
+const BINARY_FLAG = 128;
 
 /** The fields of mysql2's column definition that decoding needs. */
 export interface ColumnDefinition {
@@ -67,8 +68,19 @@ function decodeBytes(bytes: Buffer): Uint8Array {
   return new Uint8Array(bytes);
 }
 
-function decodeBits(bytes: Buffer): string {
-  return BigInt(`0x0${bytes.toString('hex')}`).toString();
+/**
+ * A stored BIT arrives as bytes, but some expressions of one, such as COALESCE, arrive as decimal digits.
+ * MariaDB marks expressions with BINARY_FLAG. On MySQL, digits show by not fitting the column.
+ */
+function decodeBits(bytes: Buffer, column: ColumnDefinition): string {
+  const value = BigInt(`0x0${bytes.toString('hex')}`);
+  const isStoredForm =
+    !hasFlag(column, BINARY_FLAG) &&
+    bytes.length === Math.ceil(column.columnLength / 8) &&
+    value === BigInt.asUintN(column.columnLength, value);
+  return !isStoredForm && /^\d+$/.test(decodeText(bytes))
+    ? decodeText(bytes)
+    : value.toString();
 }
 
 function decodeUnsignedInteger(bytes: Buffer): string {
@@ -126,7 +138,7 @@ export function createCellDecoder(
   protocol: Protocol,
 ): CellDecoder {
   if (column.columnType === Types.BIT) {
-    return decodeBits;
+    return bytes => decodeBits(bytes, column);
   }
   if (getColumnKind(column) === 'binary') {
     return decodeBytes;

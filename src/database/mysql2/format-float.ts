@@ -4,6 +4,23 @@ const FLOAT_DIGIT_COUNT = 6;
 const UNSPECIFIED_SCALE = 31;
 const MAX_POSITIONAL_EXPONENT = 14;
 const MIN_POSITIONAL_EXPONENT = -15;
+/** Matches an exponential number whose seventh and last digit is a 5 after an even digit. */
+const FLOAT_TIE_ABOVE_EVEN = /(\.\d{4}[02468])5e/;
+
+/** The server rounds an exact tie to the even digit, where `toPrecision` rounds up. */
+function roundToFloatDigits(value: number): number {
+  const withoutTie = value.toExponential().replace(FLOAT_TIE_ABOVE_EVEN, '$1e');
+  return Number(Number(withoutTie).toPrecision(FLOAT_DIGIT_COUNT));
+}
+
+/** Like `toFixed`, but rounds an exact tie to the even digit. */
+function formatFixed(value: number, scale: number): string {
+  // A tie is an odd multiple of 2^-(scale + 1). Every second one lies above an even digit.
+  const isTieAboveEven = (value * 2 ** (scale + 1)) % 4 === 1;
+  return isTieAboveEven
+    ? value.toFixed(scale + 1).replace(/\.?5$/, '')
+    : value.toFixed(scale);
+}
 
 function formatPositional(digits: string, exponent: number): string {
   if (exponent < 0) {
@@ -26,7 +43,7 @@ export function formatDouble(value: number, scale: number): string {
 
   if (scale < UNSPECIFIED_SCALE) {
     return fractionLength > scale
-      ? value.toFixed(scale)
+      ? formatFixed(value, scale)
       : formatPositional(digits + '0'.repeat(scale - fractionLength), exponent);
   }
   const isPositional =
@@ -40,9 +57,7 @@ export function formatDouble(value: number, scale: number): string {
 /** Formats a FLOAT as the server does in the text protocol: "1.1", not "1.100000023841858". */
 export function formatFloat(value: number, scale: number): string {
   return formatDouble(
-    scale < UNSPECIFIED_SCALE
-      ? value
-      : Number(value.toPrecision(FLOAT_DIGIT_COUNT)),
+    scale < UNSPECIFIED_SCALE ? value : roundToFloatDigits(value),
     scale,
   );
 }
