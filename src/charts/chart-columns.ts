@@ -1,0 +1,73 @@
+import { isNotNil } from 'es-toolkit';
+import type {
+  CellValue,
+  QueryResult,
+  ResultColumnKind,
+} from '../database/query';
+import { t } from '../i18n';
+import { isDecimalText } from './decimal-text';
+import { parseTime } from './time-values';
+
+const DATE_KINDS: ResultColumnKind[] = ['date', 'datetime', 'timestamp'];
+
+export interface ChartColumn {
+  /** Unique within the result: a second "total" is "total (2)". */
+  name: string;
+  kind: ResultColumnKind;
+  texts: (string | null)[];
+  /** Also true for a text column that holds only numbers, as JSON_EXTRACT returns. */
+  isNumeric: boolean;
+  /** Also true for a text column that holds only dates, as DATE_FORMAT returns. */
+  isTemporal: boolean;
+}
+
+function listUniqueNames(names: string[]): string[] {
+  const usedNames = new Set(names);
+  return names.map((name, index) => {
+    if (names.indexOf(name) === index) {
+      return name;
+    }
+    let ordinal = 2;
+    while (usedNames.has(`${name} (${ordinal})`)) {
+      ordinal += 1;
+    }
+    usedNames.add(`${name} (${ordinal})`);
+    return `${name} (${ordinal})`;
+  });
+}
+
+function getCellText(value: CellValue = null): string | null {
+  return value === null || typeof value === 'string'
+    ? value
+    : t('grid.binary', { count: value.length });
+}
+
+export function listChartColumns(result: QueryResult): ChartColumn[] {
+  const names = listUniqueNames(result.columns.map(column => column.name));
+  return result.columns.map(({ name, kind }, index) => {
+    const texts = result.rows.map(row => getCellText(row[index]));
+    const values = texts.filter(isNotNil);
+    const isTime = (text: string): boolean => parseTime(text) !== null;
+    return {
+      name: names[index] ?? name,
+      kind,
+      texts,
+      isNumeric: values.every(isDecimalText),
+      isTemporal:
+        (DATE_KINDS.includes(kind) || values.every(isTime)) &&
+        values.some(isTime),
+    };
+  });
+}
+
+/** Returns a single-line label. Without an X column, rows are numbered from 1. */
+export function getRowLabel(
+  column: ChartColumn | undefined,
+  rowIndex: number,
+): string {
+  if (!column) {
+    return String(rowIndex + 1);
+  }
+  const text = column.texts[rowIndex] ?? t('grid.null');
+  return text.replace(/\s+/g, ' ').trim() || t('grid.emptyText');
+}
