@@ -32,7 +32,7 @@ export class ConnectAttempt {
   completeStep(step: ConnectStep, detail?: string): void {
     const durationMs = Date.now() - this.stepStartTime;
     this.stepStartTime = Date.now();
-    if (this.remainingSteps.delete(step)) {
+    if (this.remainingSteps.delete(step) && !this.signal.aborted) {
       this.handlers.onStep?.({ step, durationMs, detail });
     }
   }
@@ -71,6 +71,8 @@ export class ConnectAttempt {
 
   updateTrust(changes: Partial<Connection>): void {
     this.connection = { ...this.connection, ...changes };
-    this.handlers.onTrustChange(this.connection);
+    if (!this.signal.aborted) {
+      this.handlers.onTrustChange(this.connection);
+    }
   }
 }

@@ -1,4 +1,4 @@
-import type { Connector } from './connector';
+import { runSessionStatement, type Connector } from './connector';
 import type { ServerVersion } from './db-driver';
 import { createClosedError } from './session-errors';
 import { buildSetupSql } from './session-settings';
@@ -152,9 +152,8 @@ export class ConnectionPool {
   }
 
   private async applySettings(connection: PooledConnection): Promise<void> {
-    await this.connector.driver.runQuery(connection.handle, {
-      sql: buildSetupSql(connection.server),
-    });
+    const sql = buildSetupSql(connection.server);
+    await runSessionStatement(this.connector, connection.handle, sql);
   }
 
   private rejectWaiters(error: unknown): void {

@@ -1,5 +1,8 @@
+import { CONNECT_TIMEOUT_MS } from './database-session';
 import type { DbDriver, ServerVersion } from './db-driver';
-import { hasErrorCode } from './session-errors';
+import { rejectOnTimeout } from './interrupt-promise';
+import type { QueryResult } from './query';
+import { createLostError, hasErrorCode } from './session-errors';
 
 /** Opens connections to one database, directly or through a tunnel. */
 export interface Connector {
@@ -7,6 +10,19 @@ export interface Connector {
   createHandle(): string;
   /** `onLost` is called if the established connection ends by itself. */
   connect(handle: string, onLost?: () => void): Promise<ServerVersion>;
+}
+
+/** Runs one of the session's own statements. They return at once, so silence means a dead link. */
+export function runSessionStatement(
+  { driver }: Connector,
+  handle: string,
+  sql: string,
+): Promise<QueryResult> {
+  return rejectOnTimeout(
+    driver.runQuery(handle, { sql }),
+    CONNECT_TIMEOUT_MS,
+    () => createLostError(`No reply within timeoutMs=${CONNECT_TIMEOUT_MS}`),
+  );
 }
 
 /** Opens and closes a connection. A refusal such as "Too many connections" also proves that the server answers. */

@@ -243,3 +243,38 @@ describe('checkHealth while every connection is busy', () => {
     await expect(session.checkHealth()).resolves.toBeUndefined();
   });
 });
+
+describe('a connection that has died silently', () => {
+  beforeEach(() => {
+    jest.spyOn(driver, 'runQuery');
+    jest.spyOn(driver, 'prepareStatement');
+  });
+
+  it('fails opening after 10 s', async () => {
+    driver.runQuery.mockReturnValueOnce(new Promise(() => {}));
+    const { outcome } = await startStatement(openSession());
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await outcome).toMatchObject({ code: 'connectionLost' });
+  });
+
+  it('is replaced before a write is sent', async () => {
+    driver.runQuery.mockReturnValueOnce(new Promise(() => {}));
+    await startStatement(session.runWrite(WRITE));
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(driver.connectOptions).toHaveLength(2);
+    expect(driver.queries).toEqual([WRITE]);
+  });
+
+  it('is replaced for verifying a read', async () => {
+    driver.prepareStatement.mockReturnValueOnce(new Promise(() => {}));
+    await startStatement(session.verifyStatement(READ.sql, 'read'));
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(driver.preparedStatements).toEqual([READ.sql]);
+  });
+});

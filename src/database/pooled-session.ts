@@ -1,5 +1,5 @@
 import { ConnectionPool, type PooledConnection } from './connection-pool';
-import { probeServer, type Connector } from './connector';
+import { probeServer, runSessionStatement, type Connector } from './connector';
 import { DatabaseError } from './database-error';
 import type { DatabaseSession, ServerInfo } from './database-session';
 import { rejectOnAbort, rejectOnTimeout } from './interrupt-promise';
@@ -19,6 +19,8 @@ import { StatementRunner } from './statement-runner';
 const MAX_ROW_COUNT = 500;
 /** Covers what the database's own limit misses: a dead link and, on MySQL, statements other than SELECT. */
 const READ_TIMEOUT_MS = READ_TIME_LIMIT_MS + 5_000;
+/** PREPARE waits for nothing but a lock, and the server ends that wait sooner. */
+const PREPARE_TIMEOUT_MS = 15_000;
 const PING_TIMEOUT_MS = 5_000;
 
 interface SessionOptions {
@@ -59,7 +61,7 @@ export class PooledSession implements DatabaseSession {
     const pool = new ConnectionPool(connector);
     const serverInfo = pool.acquire().then(async connection => {
       const { handle, server } = connection;
-      const info = await readServerInfo(connector.driver, handle, server);
+      const info = await readServerInfo(connector, handle, server);
       pool.release(connection);
       return info;
     });
@@ -110,7 +112,14 @@ export class PooledSession implements DatabaseSession {
       return this.runWithWriteAccess(prepareStatement);
     }
     return this.retryIfStale(connection =>
-      prepareStatement(connection).finally(() => this.pool.release(connection)),
+      rejectOnTimeout(
+        prepareStatement(connection).finally(() =>
+          this.pool.release(connection),
+        ),
+        PREPARE_TIMEOUT_MS,
+        () =>
+          createLostError(`PREPARE exceeded timeoutMs=${PREPARE_TIMEOUT_MS}`),
+      ),
     );
   }
 
@@ -175,7 +184,7 @@ export class PooledSession implements DatabaseSession {
     }
   }
 
-  /** The only place that lifts the read-only flag. Lifting it also proves that the connection is alive. */
+  /** The only function that lifts the read-only flag. Lifting it also proves that the connection is alive. */
   private async runWithWriteAccess<Result>(
     operation: (connection: PooledConnection) => Promise<Result>,
   ): Promise<Result> {
@@ -185,7 +194,7 @@ export class PooledSession implements DatabaseSession {
     const sql = buildWriteAccessSql(this.server);
     const connection = await this.retryIfStale(async candidate => {
       try {
-        await this.connector.driver.runQuery(candidate.handle, { sql });
+        await runSessionStatement(this.connector, candidate.handle, sql);
         return candidate;
       } catch (error) {
         void this.pool.discard(candidate.handle);

@@ -1,15 +1,20 @@
+import { runSessionStatement, type Connector } from './connector';
 import type { ServerInfo } from './database-session';
-import type { DbDriver, ServerVersion } from './db-driver';
+import type { ServerVersion } from './db-driver';
 
 export const SERVER_SETTINGS_SQL =
   'SELECT @@session.sql_mode, @@session.time_zone, @@system_time_zone';
 
 export async function readServerInfo(
-  driver: DbDriver,
+  connector: Connector,
   handle: string,
   version: ServerVersion,
 ): Promise<ServerInfo> {
-  const { rows } = await driver.runQuery(handle, { sql: SERVER_SETTINGS_SQL });
+  const { rows } = await runSessionStatement(
+    connector,
+    handle,
+    SERVER_SETTINGS_SQL,
+  );
   const [sqlMode, sessionZone, systemZone] = rows[0] as [
     string,
     string,
