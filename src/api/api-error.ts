@@ -23,3 +23,8 @@ export class ApiError extends Error {
 export function hasApiErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Returns null unless the server limited the request rate. */
+export function getRetryAfterSeconds(error: unknown): number | null {
+  return error instanceof ApiError ? error.retryAfterSeconds : null;
+}

@@ -2,13 +2,15 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../storage/key-value-storage';
 import { readRecord, writeRecord } from '../storage/local-records';
 
+export const THEMES = ['system', 'dark', 'light'] as const;
+
 const SETTINGS_KEY = 'settings';
 
 const SETTINGS_FORMAT = {
   name: 'settings',
   version: 1,
   schema: z.object({
-    theme: z.enum(['system', 'dark', 'light']),
+    theme: z.enum(THEMES),
     isAppLockEnabled: z.boolean(),
     /** The user has agreed to send questions and table structure to OpenAI. */
     isAiAllowed: z.boolean(),
