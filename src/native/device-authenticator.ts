@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
   getGenericPassword,
+  getSupportedBiometryType,
   isPasscodeAuthAvailable,
   resetGenericPassword,
   setGenericPassword,
@@ -12,14 +14,25 @@ import type { DeviceAuthenticator } from '../services';
 
 const SERVICE = 'app.rowbeam.app-lock';
 
+/** Before Android 11 (API level 30), the biometric prompt cannot offer the passcode for a keystore key. */
+function isPasscodeSupported(): boolean {
+  return Platform.OS !== 'android' || Platform.Version >= 30;
+}
+
 /** Authenticates by reading a keystore item that the system releases only to the device's owner. */
 export const deviceAuthenticator: DeviceAuthenticator = {
-  isAvailable: isPasscodeAuthAvailable,
+  async isAvailable() {
+    return isPasscodeSupported()
+      ? isPasscodeAuthAvailable()
+      : (await getSupportedBiometryType()) !== null;
+  },
 
   async authenticateUser(reason) {
     const options = {
       service: SERVICE,
-      accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
+      accessControl: isPasscodeSupported()
+        ? ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE
+        : ACCESS_CONTROL.BIOMETRY_ANY,
       authenticationPrompt: { title: reason, cancel: t('common.cancel') },
     };
     try {

@@ -13,8 +13,7 @@ export const settings = {
     title: 'App lock',
     footer:
       'Asks for your face, fingerprint or device passcode each time you open Rowbeam.',
-    needsPasscode:
-      'Set a passcode in this device’s settings to use the app lock.',
+    needsPasscode: 'Set up a passcode or fingerprint on this device first',
     enableReason: 'Turn on the app lock',
     notEnabled: 'App lock wasn’t turned on',
     paused: 'App lock is paused: this device has no passcode',
