@@ -1,7 +1,7 @@
 import type { Billing, StorePurchase } from '../src/account/billing';
 import type { KeyValueStorage } from '../src/storage/key-value-storage';
 
-/** Store "cancelled", "pending" or "failed" under this key to decide the next purchase. */
+/** Browser tests write this key in place of calling `setNextOutcome`. */
 export const NEXT_OUTCOME_KEY = 'next-outcome';
 const PURCHASES_KEY = 'purchases';
 
@@ -21,6 +21,7 @@ interface StoredPurchase {
 }
 
 interface FakeBilling extends Billing {
+  setNextOutcome(outcome: 'cancelled' | 'pending' | 'failed'): Promise<void>;
   /** Completes the pending purchases, as a parent's approval or a cash payment does. */
   approvePendingPurchases(): Promise<void>;
 }
@@ -84,6 +85,8 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+
+    setNextOutcome: outcome => storage.setItem(NEXT_OUTCOME_KEY, outcome),
 
     async approvePendingPurchases() {
       const entries = await readPurchases();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { NEXT_OUTCOME_KEY } from '../../dev/fake-billing';
 
 /** Parallel tests share one server, so each needs its own address. */
 export function createEmail() {
@@ -75,4 +76,27 @@ export async function completeSignIn(app, { creditBalance = 3 } = {}) {
   await getCodeField(app).fill(await fetchSignInCode(app, email));
   await expect(getCodeField(app)).toBeHidden();
   return email;
+}
+
+/** Opens Account from the Connections screen. */
+export async function openAccount(app) {
+  await app.page.getByRole('button', { name: /^Account/ }).click();
+}
+
+/** `outcome` is "cancelled", "pending" or "failed". */
+export async function setNextPurchaseOutcome(app, outcome) {
+  await app.page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`billing:${NEXT_OUTCOME_KEY}`, outcome],
+  );
+}
+
+/** Answers requests to `path` with an API error, until the returned function is called. */
+export async function failRequests(app, path, status, code) {
+  const pattern = `**/api${path}`;
+  const headers = status === 429 ? { 'Retry-After': '42' } : {};
+  await app.page.route(pattern, route =>
+    route.fulfill({ status, headers, json: { code, message: code } }),
+  );
+  return () => app.page.unroute(pattern);
 }

@@ -19,5 +19,5 @@ export function convertToMinorUnits(
 
 export function formatAmount(amountMinor: number, currency: string): string {
   const amount = amountMinor / getMinorUnitsPerMajor(currency);
-  return amount.toLocaleString(undefined, { style: 'currency', currency });
+  return amount.toLocaleString('en', { style: 'currency', currency });
 }

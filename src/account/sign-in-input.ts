@@ -13,7 +13,10 @@ const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 function normalizeEmail(text: string): string {
   const visibleText = text.replace(INVISIBLE_CHARACTERS, '').trim();
   const address = /^[^<>]*<([^<>]+)>$/.exec(visibleText)?.[1] ?? visibleText;
-  return address.toLowerCase().replace(/^mailto:/, '');
+  return address
+    .toLowerCase()
+    .replace(/^mailto:/, '')
+    .replaceAll('’', "'");
 }
 
 export const signInFormSchema = z.object({

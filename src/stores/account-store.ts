@@ -44,6 +44,7 @@ interface AccountState {
 export const [useAccountStore, getAccountStore] = defineStore<AccountState>(
   services => (set, get) => {
     let currentToken: string | null = null;
+    /** Counts balance updates, which shows whether one happened while a request was in flight. */
     let balanceRevision = 0;
 
     function setSession(session: AccountSession | null): void {
@@ -75,13 +76,18 @@ export const [useAccountStore, getAccountStore] = defineStore<AccountState>(
       void cacheBalance(services, creditBalance);
     }
 
-    async function handleRefusal(error: unknown): Promise<void> {
+    async function handleRefusal(
+      error: unknown,
+      revision: number,
+    ): Promise<void> {
       if (hasApiErrorCode(error, 'unauthorized')) {
         const { showToast } = getToastStore(services).getState();
         showToast(t('account.errors.unauthorized.title'), 'danger');
         await discardRevokedSession();
       } else if (hasApiErrorCode(error, 'insufficient_credits')) {
-        setBalance(Math.min(getSession().account.creditBalance, 0));
+        if (revision === balanceRevision) {
+          setBalance(Math.min(getSession().account.creditBalance, 0));
+        }
         // Status 402 omits the balance, which a refund can make negative.
         void get().refreshBalance();
       }
@@ -119,11 +125,12 @@ export const [useAccountStore, getAccountStore] = defineStore<AccountState>(
 
       async callApi(operation, signal) {
         const { token } = getSession();
+        const revision = balanceRevision;
         try {
           return await requestApi(services, operation, { token, signal });
         } catch (error) {
           if (token === currentToken) {
-            await handleRefusal(error);
+            await handleRefusal(error, revision);
           }
           throw error;
         }
