@@ -13,10 +13,6 @@ class FakeXmlHttpRequest {
   open = jest.fn();
   send = jest.fn();
 
-  constructor() {
-    xhr = this;
-  }
-
   setRequestHeader(name, value) {
     this.headers[name] = value;
   }
@@ -44,8 +40,12 @@ beforeAll(() => {
     Request,
     Response,
     AbortController,
-    XMLHttpRequest: FakeXmlHttpRequest,
+    XMLHttpRequest: jest.fn(() => xhr),
   });
+});
+
+beforeEach(() => {
+  xhr = new FakeXmlHttpRequest();
 });
 
 describe("with React Native's fetch, Request, Response and AbortController", () => {

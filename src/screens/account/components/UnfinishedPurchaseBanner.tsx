@@ -8,7 +8,7 @@ interface Props {
 
 export function UnfinishedPurchaseBanner({ onRetry }: Props): ReactNode {
   const reason = usePurchaseStore(state => state.uncreditedReason);
-  const isPending = usePurchaseStore(state => state.pendingOrderId !== null);
+  const isPending = usePurchaseStore(state => state.pendingProductId !== null);
   if (reason === null) {
     return isPending && <PurchaseBanner notice="pending" />;
   }
