@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { HistoryList } from './components/HistoryList';
 
 export function AskSidebar(): ReactNode {
-  return null;
+  return <HistoryList />;
 }

@@ -1,0 +1,4 @@
+export type AskRoutes = {
+  Conversation: undefined;
+  History: undefined;
+};
