@@ -15,6 +15,7 @@ export const dashboards = {
     title: 'Build your first dashboard',
     message:
       'Keep the numbers you check most in one place, from your own SQL or an answer in Ask.',
+    action: 'Create a dashboard',
   },
   noWidgets: {
     title: 'No widgets yet',
@@ -26,9 +27,13 @@ export const dashboards = {
     open: 'Dashboard options',
     rename: 'Rename dashboard',
     delete: 'Delete dashboard',
-    deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage:
+  },
+  confirm: {
+    title: 'Delete “{{name}}”?',
+    deleteDashboard:
       'The dashboard and its widgets are removed from this device. Your database isn’t changed.',
+    deleteWidget:
+      'The widget and its SQL are removed from this dashboard. Your database isn’t changed.',
   },
   name: { label: 'Name', placeholder: 'Sales overview', create: 'Create' },
   widget: {
@@ -37,9 +42,6 @@ export const dashboards = {
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
     delete: 'Delete widget',
-    deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage:
-      'The widget and its SQL are removed from this dashboard. Your database isn’t changed.',
     notConnected: 'Not connected',
   },
   notRead: {

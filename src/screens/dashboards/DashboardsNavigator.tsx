@@ -1,11 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { t } from '../../i18n';
-import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
+import { useLayout } from '../../theme/use-layout';
+import { DashboardListScreen } from './DashboardListScreen';
+import { DashboardScreen } from './DashboardScreen';
+import type { DashboardsRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<DashboardsRoutes>();
 
 export function DashboardsNavigator(): ReactNode {
+  const { isTablet } = useLayout();
   return (
-    <WorkspaceScreen title={t('workspace.tabs.Dashboards')}>
-      {null}
-    </WorkspaceScreen>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isTablet ? 'none' : 'default',
+        gestureEnabled: !isTablet,
+      }}
+    >
+      <Stack.Screen name="DashboardList" component={DashboardListScreen} />
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+    </Stack.Navigator>
   );
 }

@@ -45,6 +45,7 @@ export function SaveAsChartSheet({
         draft={{ title: suggestTitle(title), sql, ...settings }}
         result={result}
         dashboards={dashboards}
+        hasDashboardPicker
         onClose={onClose}
       />
     )

@@ -1,8 +1,6 @@
 import { maxBy } from 'es-toolkit';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
 import { FieldRow } from '../../components/FieldRow';
 import { ListSection } from '../../components/ListSection';
 import { Select } from '../../components/Select';
@@ -18,6 +16,7 @@ import { useTrackEvent } from '../../stores/usage-store';
 import { ChartSettingsFields } from './components/ChartSettingsFields';
 import { FormTextRow } from './components/FormTextRow';
 import { PreviewCard } from './components/PreviewCard';
+import { SaveFailedBanner } from './components/SaveFailedBanner';
 import { WidgetSqlField } from './components/WidgetSqlField';
 import { useSaveChange } from './hooks/use-dashboards';
 import { useWidgetForm } from './hooks/use-widget-form';
@@ -28,9 +27,10 @@ interface Props {
   draft: Omit<Widget, 'id'> & { id?: string };
   /** The result of `draft.sql`, if it has run. */
   result?: QueryResult;
+  /** Where the widget can be saved. The last one updated is preselected. */
   dashboards: Dashboard[];
-  /** If omitted, the user picks or creates a dashboard. */
-  dashboardId?: string;
+  /** Lets the user pick one of `dashboards` or create another. */
+  hasDashboardPicker?: boolean;
   onClose: () => void;
 }
 
@@ -39,7 +39,7 @@ function WidgetEditor({
   draft,
   result,
   dashboards,
-  dashboardId,
+  hasDashboardPicker = false,
   onClose,
 }: Props): ReactNode {
   const { createId } = useServices();
@@ -58,7 +58,7 @@ function WidgetEditor({
       title,
       sql,
       settings,
-      dashboardId: dashboardId ?? lastUpdatedId ?? newDashboardId,
+      dashboardId: lastUpdatedId ?? newDashboardId,
       dashboardName: lastUpdatedId
         ? ''
         : t('dashboards.editor.defaultDashboardName'),
@@ -110,14 +110,7 @@ function WidgetEditor({
       hasUnsavedChanges={form.isDirty}
       onClose={onClose}
     >
-      {save.isError && (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
-          title={t('dashboards.saveFailed.title')}
-          message={t('dashboards.saveFailed.message')}
-        />
-      )}
+      {save.isError && <SaveFailedBanner />}
       <ListSection>
         <FormTextRow
           control={control}
@@ -125,7 +118,7 @@ function WidgetEditor({
           label={t('dashboards.editor.title')}
           placeholder={t('dashboards.editor.titlePlaceholder')}
         />
-        {dashboardId === undefined && (
+        {hasDashboardPicker && (
           <FieldRow label={t('dashboards.editor.dashboard')}>
             <Select
               label={t('dashboards.editor.dashboard')}
