@@ -5,7 +5,7 @@ export const MAX_CELL_CHARACTER_COUNT = 1000;
 
 /** What a page holds of a large value that stayed on the server. */
 export type PartialValue =
-  | { type: 'text'; prefix: string }
+  | { type: 'text'; byteCount: number; prefix: string }
   | { type: 'binary'; byteCount: number };
 
 export type Cell = CellValue | PartialValue;

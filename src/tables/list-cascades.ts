@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
-import type { DatabaseSchema, ForeignKey } from '../database/schema';
-import { listReferencingKeys } from './list-referencing-keys';
+import type { ForeignKey } from '../database/schema';
+import { formatTableName } from './qualified-table';
+import { listReferencingKeys, type SchemaTables } from './relationships';
 
 export type RowChange =
   | { type: 'delete'; tableName: string }
@@ -40,31 +41,42 @@ function getEffect(
   }
 }
 
-/** Lists the tables of `schema` whose rows `change` can alter through foreign keys, nearest first. */
+/**
+ * Lists the tables whose rows `change`, made in `schema`, can alter through foreign keys, nearest first.
+ * A table of `otherSchemas` is named with its database.
+ */
 export function listCascades(
-  schema: Pick<DatabaseSchema, 'database' | 'tables'>,
+  schema: SchemaTables,
   change: RowChange,
+  otherSchemas: SchemaTables[] = [],
 ): Cascade[] {
+  const schemas = [schema, ...otherSchemas];
   const cascades: Cascade[] = [];
   const visitedEdges = new Set<string>();
-  const pendingChanges = [change];
+  const pendingChanges = [{ ...change, database: schema.database }];
   for (const parentChange of pendingChanges) {
-    for (const { table, foreignKey } of listReferencingKeys(
-      schema,
-      parentChange.tableName,
-    )) {
+    const parent = {
+      database: parentChange.database,
+      name: parentChange.tableName,
+    };
+    for (const { table, foreignKey } of listReferencingKeys(schemas, parent)) {
+      const tableName = formatTableName(table, schema.database);
       const effect = getEffect(parentChange, foreignKey);
-      const edge = JSON.stringify([table.name, foreignKey.name, effect]);
+      const edge = JSON.stringify([
+        tableName,
+        foreignKey.name,
+        parentChange.type,
+      ]);
       if (effect === null || visitedEdges.has(edge)) {
         continue;
       }
       visitedEdges.add(edge);
-      const tableName = table.name;
       cascades.push({ tableName, effect });
+      const child = { database: table.database, tableName: table.name };
       pendingChanges.push(
         parentChange.type === 'delete' && effect !== 'setNull'
-          ? { type: 'delete', tableName }
-          : { type: 'update', tableName, columnNames: foreignKey.columns },
+          ? { ...child, type: 'delete' }
+          : { ...child, type: 'update', columnNames: foreignKey.columns },
       );
     }
   }
