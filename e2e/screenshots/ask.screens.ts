@@ -33,6 +33,10 @@ test('ask: conversation', async ({ app, ask, captureWhenShown }) => {
   await ask.pressRun();
   await captureWhenShown(/^5 rows/, 'result');
 
+  await app.page.getByRole('radio', { name: 'Chart' }).click();
+  await expect(app.page.getByRole('img', { name: /^Bar chart/ })).toBeVisible();
+  await captureWhenShown(/^5 rows/, 'result-chart');
+
   await app.getButton('See what’s sent').click();
   await captureWhenShown('Last sent', 'request');
 
@@ -48,7 +52,7 @@ test('ask: conversation', async ({ app, ask, captureWhenShown }) => {
   await app.getButton('New question').click();
   await ask.askQuestion(QUESTIONS.allOrders);
   await ask.pressRun();
-  await captureWhenShown(/^There may be more rows/, 'capped');
+  await captureWhenShown(/^First 500 rows/, 'capped');
 
   if (await app.getButton('History').isVisible()) {
     await app.getButton('History').click();

@@ -123,6 +123,11 @@ class AskPage {
     return releaseQuestion;
   }
 
+  async switchDatabase(name) {
+    await this.app.getButton('Harbor Coffee, switch database').click();
+    await this.app.getButton(name).click();
+  }
+
   async relaunchApp() {
     await this.app.page.reload();
     await this.app.openConnection();

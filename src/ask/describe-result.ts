@@ -11,13 +11,11 @@ export function formatDuration(durationMs: number): string {
 /** Returns the row count and duration of a read, such as "5 rows · 38 ms". */
 export function describeRows({
   rows,
-  isCapped,
+
   durationMs,
 }: QueryResult): string {
   return t('ask.result.summary', {
-    rows: isCapped
-      ? t('ask.result.capped')
-      : t('common.rows', { count: rows.length }),
+    rows: t('common.rows', { count: rows.length }),
     duration: formatDuration(durationMs),
   });
 }

@@ -6,12 +6,15 @@ import { defineStore } from './define-store';
 import { getUsageStore } from './usage-store';
 import { getWorkspaceStore } from './workspace-store';
 
-export type RunOutcome =
+/** A second tap within this time belongs to the first. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+
+type RunOutcome =
   | { status: 'succeeded'; result: QueryResult }
   | { status: 'failed'; error: unknown };
 
-export type StatementRun = { check: StatementCheck } & (
-  | { status: 'running'; startedAt: number; controller: AbortController }
+export type StatementRun = { check: StatementCheck; startedAt: number } & (
+  | { status: 'running'; controller: AbortController }
   | RunOutcome
 );
 
@@ -20,7 +23,7 @@ interface AskRunState {
   runs: Record<string, StatementRun>;
   /**
    * Runs a read, or a write or DDL statement that the user has confirmed. Never rejects.
-   * Resolves to undefined if the entry is already running, or if the run was discarded.
+   * Resolves to undefined for a repeated tap, or if the run was discarded.
    */
   runStatement(
     entryId: string,
@@ -48,14 +51,15 @@ export const [useAskRunStore] = defineStore<AskRunState>(
       runs: {},
 
       async runStatement(entryId, check, session) {
-        if (get().runs[entryId]?.status === 'running') {
+        const startedAt = Date.now();
+        if (isRepeatedTap(get().runs[entryId], check, startedAt)) {
           return undefined;
         }
         const controller = new AbortController();
         const run: StatementRun = {
           check,
           status: 'running',
-          startedAt: Date.now(),
+          startedAt,
           controller,
         };
         setRun(entryId, run);
@@ -72,7 +76,7 @@ export const [useAskRunStore] = defineStore<AskRunState>(
         if (get().runs[entryId] !== run) {
           return undefined;
         }
-        setRun(entryId, { check, ...outcome });
+        setRun(entryId, { check, startedAt, ...outcome });
         return outcome;
       },
 
@@ -98,6 +102,18 @@ export const [useAskRunStore] = defineStore<AskRunState>(
     };
   },
 );
+
+function isRepeatedTap(
+  lastRun: StatementRun | undefined,
+  check: StatementCheck,
+  currentTime: number,
+): boolean {
+  return (
+    lastRun?.status === 'running' ||
+    (lastRun?.check.sql === check.sql &&
+      Math.abs(currentTime - lastRun.startedAt) < DOUBLE_TAP_INTERVAL_MS)
+  );
+}
 
 async function executeStatement(
   session: DatabaseSession,

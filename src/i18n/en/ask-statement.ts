@@ -8,6 +8,7 @@ export const statement = {
     run: 'Run',
     fix: 'Fix it · 1 credit',
     handWritten: 'Your SQL',
+    edited: 'Edited by you',
     placeholder: 'SELECT …',
     revert: 'Restore the AI’s SQL',
     tooLong: 'The statement is too long',
@@ -23,7 +24,7 @@ export const statement = {
     syntax: 'Syntax is valid',
     checking: 'Checking…',
     limitAdded: 'LIMIT 500 added',
-    edited: 'Edited',
+
     alreadyRun: 'Already run',
   },
   restrictions: {
@@ -91,12 +92,12 @@ export const statement = {
     summary: '{{rows}} · {{duration}}',
     milliseconds: '{{value}} ms',
     seconds: '{{value}} s',
-    capped: 'First 500 rows',
-    cappedNotice: 'There may be more rows. Narrow the query to see the rest.',
+
+    cappedNotice: 'First 500 rows. The query may have more.',
     noRows: 'The query returned no rows.',
     share: 'Share',
     saveAsChart: 'Save as chart',
-    fileName: 'Query result',
+    untitled: 'Query result',
     affected_one: '{{count, number}} row affected',
     affected_other: '{{count, number}} rows affected',
     warnings_one: '{{count, number}} warning',

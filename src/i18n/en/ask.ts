@@ -12,7 +12,7 @@ export const ask = {
     title: 'Ask about {{database}}',
     message: 'You’ll see the SQL before anything runs.',
     signedOut:
-      'Sign in to ask in plain language. The AI writes SQL from your table structure and never sees your rows.',
+      'Sign in to ask in plain language. The AI sees your table structure, never your rows.',
     noTables: 'This database has no tables yet.',
     writeSql: 'Write SQL yourself',
   },
@@ -30,10 +30,8 @@ export const ask = {
     send: 'Ask',
     tooLong:
       'A question can have up to {{maxLength, number}} characters. This one has {{length, number}}.',
-    afterEdit:
-      'A follow-up starts from the original SQL. Your edits aren’t sent.',
-    afterHandWritten:
-      'SQL that you wrote isn’t sent, so a question can’t build on it.',
+    afterEdit: 'A follow-up starts from the original SQL.',
+    afterHandWritten: 'The AI doesn’t see SQL that you wrote.',
     cost: '1 credit · Never sends rows.',
     costWithTables_one:
       '1 credit · Sends your question and the structure of {{count}} table, never rows.',
@@ -102,11 +100,11 @@ export const ask = {
     },
     noCredits: {
       title: 'Not enough credits',
-      message: 'Your question is saved. Buy credits, then retry.',
+      message: 'Buy credits, then retry this question.',
     },
     rateLimited: {
-      title: 'Too many questions at once',
-      message: 'Nothing was charged. Wait a moment, then retry.',
+      title: 'Too many questions',
+      message: 'Nothing was charged. Wait, then retry.',
     },
     tooLarge: {
       title: 'The table structure is too large',

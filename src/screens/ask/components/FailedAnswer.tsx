@@ -102,9 +102,10 @@ export function FailedAnswer({ entry }: Props): ReactNode {
         title={t(`ask.failures.${error}.title`)}
         message={t(`ask.failures.${error}.message`)}
       >
+        {retryAt !== undefined && <RetryDelay retryAt={retryAt} />}
         {!isUnanswerable && <RetryButton entry={entry} />}
       </StatusSummary>
-      {retryAt !== undefined && <RetryDelay retryAt={retryAt} />}
+
       {isUnanswerable && (
         <>
           <Explanation markdown={explanation} />

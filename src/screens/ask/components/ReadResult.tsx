@@ -1,46 +1,24 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { AskEntry } from '../../../ask/ask-entry';
 import { describeRows } from '../../../ask/describe-result';
 import { Button } from '../../../components/Button';
+import { ResultChart } from '../../../components/charts/ResultChart';
 import { ResultGrid } from '../../../components/grid/ResultGrid';
 import { useShareCsv } from '../../../components/grid/use-share-csv';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import type { QueryResult } from '../../../database/query';
 import { t } from '../../../i18n';
 import { useLayout } from '../../../theme/use-layout';
+import { SaveAsChartSheet } from '../../dashboards/SaveAsChartSheet';
 import { Note } from './Note';
 
-interface Props {
-  /** The question, or an empty string for hand-written SQL. */
-  title: string;
-  sql: string;
-  result: QueryResult;
-}
-
-export function ReadResult({ title, result }: Props): ReactNode {
-  const { isWide } = useLayout();
-  const shareCsv = useShareCsv();
+function ResultTable({ result }: { result: QueryResult }): ReactNode {
   return (
     <>
-      <View className="flex-row items-center gap-2 py-2.5 pl-4 pr-2">
-        <Text
-          aria-live="polite"
-          variant="footnote"
-          tone="muted"
-          className="flex-1 tabular-nums"
-        >
-          {describeRows(result)}
-        </Text>
-        <Button
-          variant="text"
-          size="small"
-          icon={Share}
-          isIconOnly={!isWide}
-          label={t('ask.result.share')}
-          onPress={() => shareCsv(result, title || t('ask.result.fileName'))}
-        />
-      </View>
       <ResultGrid result={result} />
       {result.rows.length === 0 && (
         <Text tone="muted" className="p-6 text-center">
@@ -51,6 +29,73 @@ export function ReadResult({ title, result }: Props): ReactNode {
         <Note
           text={t('ask.result.cappedNotice')}
           className="border-t border-border px-4 py-3"
+        />
+      )}
+    </>
+  );
+}
+
+interface Props {
+  entry: AskEntry;
+  result: QueryResult;
+}
+
+export function ReadResult({ entry, result }: Props): ReactNode {
+  const { isTablet, isWide } = useLayout();
+  const shareCsv = useShareCsv();
+  const [view, setView] = useState<'table' | 'chart'>('table');
+  const [isSavingChart, setIsSavingChart] = useState(false);
+  const title = entry.question || t('ask.result.untitled');
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-2.5 py-2.5 pl-4 pr-2">
+        <SegmentedControl
+          label={t('ask.result.view')}
+          options={[
+            { value: 'table', label: t('ask.result.table') },
+            { value: 'chart', label: t('ask.result.chart') },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+        <Text
+          aria-live="polite"
+          variant="footnote"
+          tone="muted"
+          className="grow basis-24 tabular-nums"
+        >
+          {describeRows(result)}
+        </Text>
+        <View className="flex-row gap-2">
+          <Button
+            variant="text"
+            size="small"
+            icon={Share}
+            isIconOnly={!isWide}
+            label={t('ask.result.share')}
+            onPress={() => shareCsv(result, title)}
+          />
+          <Button
+            variant="text"
+            size="small"
+            icon={ChartColumn}
+            isIconOnly={!isTablet}
+            label={t('ask.result.saveAsChart')}
+            onPress={() => setIsSavingChart(true)}
+          />
+        </View>
+      </View>
+      {view === 'table' ? (
+        <ResultTable result={result} />
+      ) : (
+        <ResultChart result={result} />
+      )}
+      {isSavingChart && (
+        <SaveAsChartSheet
+          title={title}
+          sql={entry.sql}
+          result={result}
+          onClose={() => setIsSavingChart(false)}
         />
       )}
     </>

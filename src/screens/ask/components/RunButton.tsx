@@ -19,11 +19,17 @@ interface Confirmation {
 interface Props {
   check: StatementCheck;
   isPrimary: boolean;
+  isVerifying: boolean;
   /** Called at once for a read, and after confirmation for anything else. */
   onRun: () => void;
 }
 
-export function RunButton({ check, isPrimary, onRun }: Props): ReactNode {
+export function RunButton({
+  check,
+  isPrimary,
+  isVerifying,
+  onRun,
+}: Props): ReactNode {
   const { sql } = check;
   const session = useWorkspaceStore(state => state.session);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
@@ -59,7 +65,7 @@ export function RunButton({ check, isPrimary, onRun }: Props): ReactNode {
         size="small"
         icon={Play}
         label={t('ask.sql.run')}
-        isDisabled={!session}
+        isDisabled={!session || isVerifying}
         onPress={handlePress}
       />
       {isConfirming && writePlan && (

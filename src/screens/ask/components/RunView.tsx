@@ -63,9 +63,7 @@ export function RunView({ entry, run, onCancel, onEdit }: Props): ReactNode {
   }
   const { check, result } = run;
   if (isRead) {
-    return (
-      <ReadResult title={entry.question} sql={check.sql} result={result} />
-    );
+    return <ReadResult entry={entry} result={result} />;
   }
   return (
     <>

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { isEdited, isHandWritten, type AskEntry } from '../../../ask/ask-entry';
+import { isHandWritten, type AskEntry } from '../../../ask/ask-entry';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { SqlText } from '../../../components/sql/SqlText';
@@ -29,6 +29,18 @@ interface Props {
   entry: AskEntry;
 }
 
+/** The model's explanation describes its own SQL, so it is not shown with any other. */
+function StatementCaption({ entry }: Props): ReactNode {
+  if (entry.sql === entry.modelSql) {
+    return <Explanation markdown={entry.explanation} />;
+  }
+  return (
+    <Text variant="footnote" tone="muted" className="font-semibold">
+      {isHandWritten(entry) ? t('ask.sql.handWritten') : t('ask.sql.edited')}
+    </Text>
+  );
+}
+
 /** A statement with its checks, its actions and the outcome of its latest run. */
 export function StatementCard({ entry }: Props): ReactNode {
   const sqlMode = useSqlMode();
@@ -44,13 +56,7 @@ export function StatementCard({ entry }: Props): ReactNode {
   return (
     <>
       <View className="gap-3 p-4">
-        {isHandWritten(entry) ? (
-          <Text variant="footnote" tone="muted" className="font-semibold">
-            {t('ask.sql.handWritten')}
-          </Text>
-        ) : (
-          <Explanation markdown={entry.explanation} />
-        )}
+        <StatementCaption entry={entry} />
         {entry.partialSchema && (
           <Note text={t('ask.answer.partialSchema', entry.partialSchema)} />
         )}
@@ -67,7 +73,6 @@ export function StatementCard({ entry }: Props): ReactNode {
         {!run && <FixButton entry={entry} error={verification.error} />}
         <View className="flex-row flex-wrap items-center gap-3">
           <StatementBadges check={review} verification={verification}>
-            {isEdited(entry) && <Badge label={t('ask.badges.edited')} />}
             {isPastChange && !run && (
               <Badge label={t('ask.badges.alreadyRun')} />
             )}
@@ -93,6 +98,7 @@ export function StatementCard({ entry }: Props): ReactNode {
                 <RunButton
                   check={review}
                   isPrimary={!verification.isError && !isPastChange}
+                  isVerifying={verification.isLoading}
                   onRun={startRun}
                 />
               )}

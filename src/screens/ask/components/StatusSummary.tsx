@@ -10,7 +10,7 @@ interface Props {
   tone: Tint;
   title: string;
   message: string;
-  /** A button at the trailing edge. It moves to its own line where space is short. */
+  /** Content at the trailing edge. It moves to its own line where space is short. */
   children?: ReactNode;
 }
 

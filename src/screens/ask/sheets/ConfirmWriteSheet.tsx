@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Workflow from 'lucide-react-native/icons/workflow';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import {
   listCascadingTables,
@@ -16,6 +17,7 @@ import type { DatabaseSession } from '../../../database/database-session';
 import { t } from '../../../i18n';
 import { listIdentifiers } from '../../../sql/list-identifiers';
 import type { WritePlan } from '../../../sql/plan-write-preview';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../stores/ask-run-store';
 import { useWorkspaceStore } from '../../../stores/workspace-store';
 import { MatchingRows } from '../components/MatchingRows';
 import { Note } from '../components/Note';
@@ -35,6 +37,16 @@ function formatTitle({ verb, target }: WritePlan, rowCount?: number): string {
   return t(`ask.write.titlesWithTable.${verb}`, { rows, table });
 }
 
+/** True while the second half of a double tap on Run could land on the confirming button. */
+function useIsOpening(): boolean {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOpening;
+}
+
 interface Props {
   sql: string;
   plan: WritePlan;
@@ -47,6 +59,7 @@ export const ConfirmWriteSheet = defineSheet(
   ({ sql, plan, session, onConfirm, onCancel }: Props) => {
     const connection = useWorkspaceStore(state => state.connection?.name ?? '');
     const schema = useWorkspaceStore(state => state.schema);
+    const isOpening = useIsOpening();
     const { verb, preview } = plan;
     const { query, progress } = useCancellableRead(
       preview && (signal => loadWritePreview(session, preview, signal)),
@@ -69,7 +82,7 @@ export const ConfirmWriteSheet = defineSheet(
         action={{
           label: t(`ask.write.actions.${verb}`),
           variant: 'destructive',
-          isDisabled: query.isLoading,
+          isDisabled: isOpening || query.isLoading,
           onPress: onConfirm,
         }}
         onCancel={onCancel}
