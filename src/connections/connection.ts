@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+export const DEFAULT_DATABASE_PORT = 3306;
+export const DEFAULT_SSH_PORT = 22;
+export const MAX_NAME_LENGTH = 60;
+
+export const ENGINES = ['mysql', 'mariadb'] as const;
+
 export const CONNECTION_COLORS = [
   'blue',
   'green',
@@ -38,7 +44,7 @@ const tlsTrustSchema = z.object({
 export const connectionSchema = z.object({
   id: z.string(),
   name: z.string(),
-  engine: z.enum(['mysql', 'mariadb']),
+  engine: z.enum(ENGINES),
   host: z.string(),
   port: z.number(),
   username: z.string(),

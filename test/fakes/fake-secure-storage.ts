@@ -6,12 +6,18 @@ export class FakeSecureStorage implements SecureStorage {
     device: new Map<string, string>(),
   };
   isAvailable = true;
+  /** A write to one of these scopes deletes the item and then fails, as the iOS keychain can. */
+  failingScopes = new Set<string>();
 
   async getItem(scope, key) {
     return this.getScope(scope).get(key) ?? null;
   }
 
   async setItem(scope, key, value) {
+    if (this.failingScopes.has(scope)) {
+      this.getScope(scope).delete(key);
+      throw new Error(`Keystore did not store key=${key} scope=${scope}`);
+    }
     this.getScope(scope).set(key, value);
   }
 

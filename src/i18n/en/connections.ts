@@ -1,1 +1,267 @@
-export const connections = {} as const;
+export const connections = {
+  title: 'Connections',
+  add: 'Add',
+  settings: 'Settings',
+  search: 'Search connections',
+  refresh: 'Refresh connections',
+  privacy:
+    'Your connections are kept in your keychain. They never reach Rowbeam’s servers.',
+  privacyShort: 'Passwords stay in your keychain',
+  offline: 'You can still open a connection to see its dashboards and ERD.',
+  copySuffix_one: ' copy',
+  copySuffix_other: ' copy {{count}}',
+  empty: {
+    title: 'Add your first database',
+    message:
+      'Connect to MySQL or MariaDB, directly or over SSH, then ask it anything in plain language.',
+  },
+  card: {
+    open: 'Open {{name}}, {{details}}',
+    actions: 'Actions for {{name}}',
+    ssh: 'SSH',
+    tls: 'TLS',
+    readOnly: 'Read-only',
+    deviceOnly: 'On this device only',
+    connecting: 'Connecting…',
+    cancel: 'Cancel connecting',
+  },
+  lastUsed: {
+    never: 'Never used',
+    now: 'Just now',
+    minutes: '{{minutes}} min ago',
+    hours: '{{hours}} h ago',
+    yesterday: 'Yesterday',
+  },
+  duplicate: {
+    action: 'Duplicate',
+    done: 'Connection duplicated',
+    failed: 'Couldn’t duplicate: secure storage is unavailable',
+  },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    unreadableTitle: 'Delete the unreadable connection?',
+    message:
+      'This removes it from all your devices, and its dashboards, Ask history and ERD layout from this one. The database itself isn’t changed.',
+    confirm: 'Delete connection',
+    done: 'Connection deleted',
+    failed: 'Couldn’t finish deleting: storage is unavailable',
+  },
+  storage: {
+    loadTitle: 'Can’t read your connections',
+    loadMessage:
+      'This device’s secure storage is unavailable. Nothing has been deleted. Unlock or restart the device, then try again.',
+    saveTitle: 'Can’t save this connection',
+    saveMessage:
+      'This device’s secure storage is unavailable, and Rowbeam keeps passwords nowhere else. Lock and unlock the device, then save again.',
+    trustFailed: 'Couldn’t remember this server. You’ll be asked again.',
+    unreadableTitle: 'One connection can’t be read',
+    unreadableMessage:
+      'It has been left in your keychain as it is. Refresh to try again.',
+    newerTitle: 'One connection needs a newer Rowbeam',
+    newerMessage: 'It was saved by a later version. Update the app to use it.',
+  },
+  failure: {
+    edit: 'Edit connection',
+    openDashboards: 'Open saved dashboards',
+  },
+  editor: {
+    newTitle: 'New connection',
+    editTitle: 'Edit connection',
+    saved: 'Connection saved',
+    databaseSection: 'Database',
+    name: 'Name',
+    engine: 'Engine',
+    host: 'Host',
+    hostPlaceholder: 'db.example.com',
+    port: 'Port',
+    user: 'User',
+    password: 'Password',
+    database: 'Database',
+    optional: 'Optional',
+    required: 'Required',
+    showSecret: 'Show {{label}}',
+    hideSecret: 'Hide {{label}}',
+    safetySection: 'Safety',
+    readOnly: 'Read-only',
+    readOnlyHint: 'Blocks every change to the data',
+    color: 'Colour',
+    colors: {
+      blue: 'Blue',
+      green: 'Green',
+      orange: 'Orange',
+      red: 'Red',
+      purple: 'Purple',
+    },
+    reset: 'Reset',
+    remove: 'Remove',
+    replace: 'Replace',
+  },
+  ssh: {
+    section: 'SSH tunnel',
+    enable: 'Connect through SSH',
+    offHint: 'For a database that only a bastion or its own server can reach.',
+    onHint:
+      'The SSH server looks up the database host. If both are on one machine, use 127.0.0.1 as the database host.',
+    host: 'SSH host',
+    hostPlaceholder: 'bastion.example.com',
+    port: 'SSH port',
+    user: 'SSH user',
+    password: 'SSH password',
+    method: 'Sign in with',
+    privateKey: 'Private key',
+    hostKey: 'Trusted host key',
+    resetHostKey: 'Reset host key',
+  },
+  tls: {
+    enable: 'Use TLS',
+    hint: 'Encrypts and verifies the server',
+    turnOn: 'Turn on TLS',
+    turnOff: 'Use SSH without TLS',
+    unencrypted:
+      'Without TLS or SSH, others on the network can read your queries and data.',
+    pinned: 'Pinned certificate',
+    verified: 'Verified certificate',
+    verifiedHint: 'An unknown issuer is now refused',
+    reset: 'Reset certificate',
+  },
+  validation: {
+    summary: 'Check the marked fields',
+    nameRequired: 'Enter a name.',
+    nameTooLong: 'Use at most {{max}} characters.',
+    hostRequired: 'Enter a host name or IP address.',
+    hostIsUrl: 'Enter only the host, or use “Paste a connection URL”.',
+    hostHasUser: 'Enter only the host. The part before @ goes in User.',
+    hostHasPort: 'Enter only the host. The number after it goes in Port.',
+    hostInvalid: 'A host has only the letters a–z, digits, dots and hyphens.',
+    portInvalid: 'Enter a port from 1 to 65535.',
+    sshUserRequired: 'Enter the SSH user.',
+    sshPasswordRequired: 'Enter the SSH password, or use a private key.',
+    sshKeyRequired: 'Required, unless you sign in with a password.',
+  },
+  import: {
+    submit: 'Import',
+    paste: 'Paste',
+    chooseFile: 'Choose file',
+    emptyClipboard: 'The clipboard has no text',
+    tooLarge:
+      'This is larger than {{size}} KB. Check that it’s the right file or text.',
+    failed: 'This couldn’t be read. Try again, or paste its text in the box.',
+  },
+  url: {
+    open: 'Paste a connection URL',
+    title: 'Connection URL',
+    hint: 'From your hosting dashboard or a .env file. It’s read on this device only.',
+    placeholder: 'mysql://user:password@host:3306/database',
+    errors: {
+      notAUrl:
+        'This isn’t a connection URL. One starts with mysql://, mariadb:// or jdbc:mysql://.',
+      tooLong: 'This text is too long. Paste only the line with the URL.',
+      unsupportedScheme:
+        'This URL is for another kind of server. Use one that starts with mysql:// or mariadb://.',
+      multipleUrls: 'There are several URLs here. Keep only the one you need.',
+      unresolvedVariable:
+        'This URL still has a variable that starts with $. Replace it with its value.',
+      ambiguousPassword:
+        'It’s unclear where the password ends. Write each @ that isn’t just before the host as %40.',
+      missingHost:
+        'This URL has no host. A socket on the server can’t be reached from this device.',
+      multipleHosts: 'This URL lists several hosts. Keep only one.',
+      invalidHost:
+        'This URL’s host isn’t valid. An IPv6 address needs [square brackets].',
+      invalidPort: 'This URL’s port isn’t a number from 1 to 65535.',
+    },
+  },
+  key: {
+    add: 'Add private key',
+    replace: 'Replace private key',
+    name: '{{algorithm}} key',
+    hint: 'An Ed25519, ECDSA or RSA key. It’s kept in your keychain with the connection.',
+    placeholder: '-----BEGIN OPENSSH PRIVATE KEY-----',
+    lockedTitle: 'This key has a passphrase',
+    lockedMessage: 'Enter it once. You won’t be asked when you connect.',
+    passphrase: 'Passphrase',
+    unlock: 'Unlock key',
+    unlocking: 'Unlocking key…',
+    copyPublicKey: 'Copy public key',
+    errors: {
+      publicKey:
+        'This is a public key. Choose the private one: usually the same file name without .pub.',
+      truncated:
+        'Part of this key is missing or damaged. Copy all of it, from the BEGIN line to the END line.',
+      passphraseRequired: 'Enter the key’s passphrase.',
+      wrongPassphrase:
+        'This passphrase doesn’t unlock the key. Check capitals and spaces, then try again.',
+      unsupportedFormat:
+        'This kind of key isn’t supported. Export it as an OpenSSH key (in PuTTYgen, under Conversions), or create one with ssh-keygen -t ed25519.',
+      notAKey:
+        'This isn’t a private key. Look for a file such as id_ed25519, or one that ends in .pem or .ppk.',
+    },
+  },
+  ca: {
+    add: 'Add CA certificate',
+    remove: 'Remove CA certificate',
+    title: 'CA certificate',
+    count_one: '{{count}} certificate added',
+    count_other: '{{count}} certificates added',
+    hint: 'For a database whose certificate comes from your company or hosting provider. Public issuers and Amazon RDS are already trusted.',
+    placeholder: '-----BEGIN CERTIFICATE-----',
+    errors: {
+      privateKey:
+        'This is a private key. Choose the certificate instead, often named ca.pem.',
+      truncated:
+        'Part of this certificate is missing or damaged. Copy all of it, from the BEGIN line to the END line.',
+      notACertificate:
+        'This isn’t a PEM certificate. Its text should start with BEGIN CERTIFICATE.',
+    },
+  },
+  test: {
+    action: 'Test',
+    again: 'Test again',
+    cancel: 'Cancel test',
+    section: 'Test result',
+    idle: 'Tap Test to check each step. Nothing is saved or changed.',
+    outdated: 'You’ve changed the settings since this test.',
+    duration: '{{durationMs, number}} ms',
+    trustedOn: 'Trusted on {{date}}',
+    signedInWith: {
+      key: 'As {{user}}, with a private key',
+      password: 'As {{user}}, with a password',
+    },
+    database: 'Database',
+    notContacted: 'Not contacted',
+    notAttempted: 'Not attempted',
+    pending: {
+      sshReached: 'SSH server',
+      sshIdentity: 'Server identity',
+      sshAuthentication: 'SSH authentication',
+      sshForwarding: 'Forwarding',
+      databaseReached: 'Database server',
+      tls: 'TLS',
+      databaseLogin: 'Database login',
+    },
+    passed: {
+      sshReached: 'SSH server reached',
+      sshIdentity: 'Server identity matches',
+      sshAuthentication: 'Signed in to SSH',
+      sshForwarding: 'Forwarding works',
+      databaseReached: 'Database reached',
+      tls: 'Encrypted with TLS',
+      databaseLogin: 'Connected successfully',
+    },
+  },
+  prompts: {
+    trust: 'Trust and connect',
+    hostKeyTitle: 'Trust this SSH server?',
+    hostKeyMessage:
+      'This is your first connection to {{host}}. Check that its fingerprint matches the one from your administrator.',
+    certificateTitle: 'Trust this certificate?',
+    certificateMessage:
+      'The certificate of {{host}} comes from an unknown issuer, so your password hasn’t been sent yet. Check its fingerprint with your administrator. Only this certificate will be accepted from now on.',
+    fingerprint: '{{algorithm}} fingerprint',
+    challengeTitle: 'Verify your SSH sign-in',
+    challengeMessage:
+      'You can switch to your authenticator app and come back. Your answer is used once and never saved.',
+    answer: 'Answer',
+    submit: 'Continue',
+  },
+} as const;

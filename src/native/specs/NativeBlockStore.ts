@@ -6,6 +6,7 @@ interface Entry {
 }
 
 export interface Spec extends TurboModule {
+  getMaxEntryByteCount(): number;
   isEndToEndEncryptionAvailable(): Promise<boolean>;
   getEntries(): Promise<Entry[]>;
   setEntry(key: string, value: string): Promise<void>;

@@ -1,0 +1,147 @@
+import {
+  attemptAsync,
+  difference,
+  differenceBy,
+  sortBy,
+  uniq,
+} from 'es-toolkit';
+import type { BlockStore, BlockStoreEntry } from '../storage/block-store';
+import type { SecureStorage } from '../storage/secure-storage';
+import {
+  getChunkConnectionId,
+  joinChunks,
+  splitIntoChunks,
+} from './backup-chunks';
+import {
+  listConnections,
+  updateConnection,
+  type ConnectionListing,
+  type ConnectionRecord,
+} from './connection-repository';
+
+const MAX_ENTRY_COUNT = 16;
+const TOMBSTONE_PREFIX = 'deleted-connection.';
+
+function listIds(listing: ConnectionListing): string[] {
+  return [
+    ...listing.records.map(({ connection }) => connection.id),
+    ...listing.unreadableConnections.map(({ id }) => id),
+  ];
+}
+
+function filterChunks(
+  entries: BlockStoreEntry[],
+  connectionId: string | undefined,
+): BlockStoreEntry[] {
+  return entries.filter(entry => getChunkConnectionId(entry) === connectionId);
+}
+
+/** Call before deleting a connection, so that it is not restored while its backup still exists. */
+export function writeTombstone(
+  secureStorage: SecureStorage,
+  id: string,
+): Promise<void> {
+  return secureStorage.setItem('device', TOMBSTONE_PREFIX + id, id);
+}
+
+async function listTombstones(secureStorage: SecureStorage): Promise<string[]> {
+  const keys = await secureStorage.listKeys('device');
+  return keys
+    .filter(key => key.startsWith(TOMBSTONE_PREFIX))
+    .map(key => key.slice(TOMBSTONE_PREFIX.length));
+}
+
+/** Adds each backed-up connection outside `knownIds` to the keystore. Returns the ids for which that failed. */
+async function restoreConnections(
+  secureStorage: SecureStorage,
+  entries: BlockStoreEntry[],
+  knownIds: string[],
+): Promise<string[]> {
+  const ids = uniq(entries.flatMap(entry => getChunkConnectionId(entry) ?? []));
+  const failedIds: string[] = [];
+  for (const id of difference(ids, knownIds)) {
+    const [error] = await attemptAsync(() =>
+      updateConnection(
+        { secureStorage },
+        id,
+        current => current ?? joinChunks(filterChunks(entries, id))?.connection,
+      ),
+    );
+    if (error) {
+      failedIds.push(id);
+    }
+  }
+  return failedIds;
+}
+
+/** Returns the chunks of every record that fits. A connection that has a backup keeps its priority. */
+function selectChunks(
+  records: ConnectionRecord[],
+  entries: BlockStoreEntry[],
+  limits: { entryCount: number; entryByteCount: number },
+): BlockStoreEntry[] {
+  const selectedChunks: BlockStoreEntry[] = [];
+  const sortedRecords = sortBy(records, [
+    ({ connection }) => filterChunks(entries, connection.id).length === 0,
+    ({ connection }) => connection.createdAt,
+  ]);
+  for (const record of sortedRecords) {
+    const chunks = splitIntoChunks(record, limits.entryByteCount);
+    if (selectedChunks.length + chunks.length <= limits.entryCount) {
+      selectedChunks.push(...chunks);
+    }
+  }
+  return selectedChunks;
+}
+
+async function replaceEntries(
+  blockStore: BlockStore,
+  entries: BlockStoreEntry[],
+  expectedEntries: BlockStoreEntry[],
+): Promise<void> {
+  const getKey = ({ key }: BlockStoreEntry): string => key;
+  const staleKeys = differenceBy(entries, expectedEntries, getKey).map(getKey);
+  // Block Store reads an empty list as its default key.
+  if (staleKeys.length > 0) {
+    await blockStore.removeEntries(staleKeys);
+  }
+  for (const { key, value } of differenceBy(expectedEntries, entries, getKey)) {
+    await blockStore.setEntry(key, value);
+  }
+}
+
+/**
+ * Restores the connections that only Block Store has, then makes Block Store match the keystore.
+ * Without end-to-end encryption it holds none. Returns the ids of the connections that have no backup.
+ * Calls must not overlap.
+ */
+export async function synchronizeBackup(
+  secureStorage: SecureStorage,
+  blockStore: BlockStore,
+): Promise<string[]> {
+  const entries = await blockStore.getEntries();
+  const isEncrypted = await blockStore.isEndToEndEncryptionAvailable();
+  // In this order, a connection that is being deleted is in at least one list.
+  const savedIds = listIds(await listConnections({ secureStorage }));
+  const deletedIds = difference(await listTombstones(secureStorage), savedIds);
+  const failedIds = await restoreConnections(secureStorage, entries, [
+    ...savedIds,
+    ...deletedIds,
+  ]);
+
+  const listing = await listConnections({ secureStorage });
+  const unreadableIds = listing.unreadableConnections.map(({ id }) => id);
+  const retainedEntries = [undefined, ...failedIds, ...unreadableIds].flatMap(
+    id => filterChunks(entries, id),
+  );
+  const chunks = selectChunks(isEncrypted ? listing.records : [], entries, {
+    entryCount: MAX_ENTRY_COUNT - retainedEntries.length,
+    entryByteCount: blockStore.getMaxEntryByteCount(),
+  });
+  await replaceEntries(blockStore, entries, [...retainedEntries, ...chunks]);
+
+  for (const id of deletedIds) {
+    await secureStorage.removeItem('device', TOMBSTONE_PREFIX + id);
+  }
+  return listIds(listing).filter(id => filterChunks(chunks, id).length === 0);
+}
