@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -39,10 +39,13 @@ export function AccountButton({ isCompact = false }: Props): ReactNode {
         </Text>
       )}
       {account && (
-        <Badge
-          label={credits}
-          tone={account.creditBalance > 0 ? 'link' : 'warning'}
-        />
+        // The tint alone has too little contrast on the light sidebar.
+        <View className="rounded-full bg-background">
+          <Badge
+            label={credits}
+            tone={account.creditBalance > 0 ? 'link' : 'warning'}
+          />
+        </View>
       )}
     </Pressable>
   );
