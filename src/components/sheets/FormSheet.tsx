@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { t } from '../../i18n';
 import { Button, type ButtonProps } from '../Button';
 import { ScreenHeader } from '../ScreenHeader';
@@ -10,6 +11,8 @@ interface Props {
   kind?: 'dialog' | 'editor';
   /** The submit button in the header. */
   action: ButtonProps;
+  /** Stays visible beneath the header, such as the error of a failed save. */
+  notice?: ReactNode;
   /** If true, closing asks first. */
   hasUnsavedChanges: boolean;
   onClose: () => void;
@@ -21,6 +24,7 @@ export function FormSheet({
   title,
   kind,
   action,
+  notice,
   hasUnsavedChanges,
   onClose,
   children,
@@ -30,19 +34,22 @@ export function FormSheet({
     ? () => setIsConfirmingDiscard(true)
     : onClose;
   const header = (
-    <ScreenHeader
-      title={title}
-      leading={
-        <Button
-          variant="text"
-          size="small"
-          label={t('common.cancel')}
-          onPress={requestClose}
-        />
-      }
-      trailing={<Button size="small" {...action} />}
-      className="pl-1 pr-4"
-    />
+    <>
+      <ScreenHeader
+        title={title}
+        leading={
+          <Button
+            variant="text"
+            size="small"
+            label={t('common.cancel')}
+            onPress={requestClose}
+          />
+        }
+        trailing={<Button size="small" {...action} />}
+        className="pl-1 pr-4"
+      />
+      {notice ? <View className="px-4 pb-2">{notice}</View> : null}
+    </>
   );
   return (
     <Sheet
