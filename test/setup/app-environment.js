@@ -28,3 +28,8 @@ AppState.addEventListener = (type, listener) =>
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });
+
+// The test renderer has no native view tags, and the bottom sheet warns without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
