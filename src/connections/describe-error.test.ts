@@ -66,6 +66,19 @@ it('shows both fingerprints of a changed host key', () => {
   );
 });
 
+it('shows both fingerprints of a changed certificate', () => {
+  const connection = buildConnection({
+    tlsTrust: { pinnedFingerprint: 'ab12' },
+  });
+  const error = new DatabaseError('tlsCertificateChanged', '', {
+    fingerprint: 'cd34',
+  });
+
+  expect(describeError(error, connection).detail).toBe(
+    'Trusted: AB:12\nReceived: CD:34',
+  );
+});
+
 it('does not show the text of an unexpected error', () => {
   expect(describeError(new TypeError('secret'))).toEqual({
     title: 'Something went wrong',

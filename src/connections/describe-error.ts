@@ -7,6 +7,7 @@ import { TunnelError } from '../ssh/tunnel-error';
 import { UnreadableRecordError } from '../storage/record-format';
 import { ChallengeRejectedError } from './connect-errors';
 import type { Connection } from './connection';
+import { formatCertificateFingerprint } from './format-fingerprint';
 
 export interface ErrorDescription {
   title: string;
@@ -87,13 +88,14 @@ export function describeError(
   }
   if (error instanceof DatabaseError) {
     const { errorNumber = 0, serverMessage, fingerprint } = error.details;
+    const pin = connection?.tlsTrust.pinnedFingerprint;
     return {
       ...getDescription(KEYS_BY_ERROR_NUMBER[errorNumber] ?? error.code),
       detail:
         error.code === 'tlsCertificateChanged'
           ? formatFingerprints(
-              connection?.tlsTrust.pinnedFingerprint,
-              fingerprint,
+              pin && formatCertificateFingerprint(pin),
+              fingerprint && formatCertificateFingerprint(fingerprint),
             )
           : serverMessage,
     };
