@@ -92,7 +92,7 @@ function handleForwarding(connection: Connection): void {
       port: destPort,
       noDelay: true,
     });
-    const destroyTarget = (): void => void target.destroy();
+    const destroyTarget = (): net.Socket => target.destroy();
     connection.once('close', destroyTarget);
     target.once('close', () => connection.off('close', destroyTarget));
     target.once('error', reject).once('connect', () => {

@@ -4,26 +4,25 @@ import type { Transport } from '../../ssh/transport';
 import { DatabaseError } from '../database-error';
 import type { DbDriver } from '../db-driver';
 import { executeQuery, prepareAndClose } from './execute-query';
-import { killQuery } from './kill-query';
+import { killQuery, type SentStatement } from './kill-query';
 import { MysqlConnection } from './mysql-connection';
-import { waitUntilSettled } from './wait-until-settled';
-
-/** How long a killed statement has to report whether it was interrupted or had finished. */
-const KILL_OUTCOME_TIMEOUT_MS = 2000;
 
 interface ConnectionEntry {
   connection: MysqlConnection;
-  lastStatement?: { sql: string; completion: Promise<void> };
+  lastStatement?: SentStatement;
   isCancelled: boolean;
 }
 
 function runCancellableCommand<Result>(
   entry: ConnectionEntry,
-  sql: string,
   command: (client: Connection) => Promise<Result>,
 ): Promise<Result> {
   const result = entry.connection.runCommand(command);
-  entry.lastStatement = { sql, completion: result.then(noop, noop) };
+  entry.lastStatement = {
+    threadId: entry.connection.threadId,
+    sentAt: Date.now(),
+    completion: result.then(noop, noop),
+  };
   return result.catch((error: DatabaseError) => {
     throw entry.isCancelled
       ? new DatabaseError('queryCancelled', error.message, error.details)
@@ -69,7 +68,7 @@ export function createMysqlDriver(transport: Transport): DbDriver {
 
     async runQuery(handle, request) {
       const entry = getEntry(handle);
-      const result = await runCancellableCommand(entry, request.sql, client =>
+      const result = await runCancellableCommand(entry, client =>
         executeQuery(client, request),
       );
       if (result.isCapped) {
@@ -83,7 +82,7 @@ export function createMysqlDriver(transport: Transport): DbDriver {
     },
 
     async prepareStatement(handle, sql) {
-      await runCancellableCommand(getEntry(handle), sql, client =>
+      await runCancellableCommand(getEntry(handle), client =>
         prepareAndClose(client, sql),
       );
     },
@@ -92,11 +91,9 @@ export function createMysqlDriver(transport: Transport): DbDriver {
       const entry = entries.get(handle);
       try {
         if (entry?.lastStatement) {
-          const { sql, completion } = entry.lastStatement;
           entry.isCancelled = true;
           const control = getEntry(controlHandle).connection;
-          await killQuery(control, entry.connection.threadId, sql);
-          await waitUntilSettled(completion, KILL_OUTCOME_TIMEOUT_MS);
+          await killQuery(control, entry.lastStatement);
         }
       } finally {
         await close(handle);

@@ -13,7 +13,10 @@ const ERROR_CODES: Record<VerifyError, DatabaseErrorCode> = {
   invalid: 'tlsFailed',
 };
 
-/** Returns the encrypted stream only if the certificate matches the pin or, without a pin, verifies. */
+/**
+ * Returns the encrypted stream only if the certificate matches the pin or, without a pin, verifies.
+ * The caller closes `socket` on rejection.
+ */
 export async function startVerifiedTls(
   transport: Transport,
   socket: Duplex,
@@ -30,7 +33,6 @@ export async function startVerifiedTls(
   const fingerprint = createHash('sha256').update(certificate).digest('hex');
 
   function rejectCertificate(code: DatabaseErrorCode): never {
-    stream.destroy();
     throw new DatabaseError(code, `Certificate rejected: code=${code}`, {
       fingerprint,
     });

@@ -1,13 +1,13 @@
-/** Resolves when `promise` settles or `timeoutMs` passes, and leaves no timer behind. */
+/** Resolves to true when `promise` settles, or to false after `timeoutMs`. Leaves no timer behind. */
 export function waitUntilSettled(
   promise: Promise<unknown>,
   timeoutMs: number,
-): Promise<void> {
+): Promise<boolean> {
   return new Promise(resolve => {
-    const timer = setTimeout(resolve, timeoutMs);
+    const timer = setTimeout(() => resolve(false), timeoutMs);
     function stopWaiting(): void {
       clearTimeout(timer);
-      resolve();
+      resolve(true);
     }
     promise.then(stopWaiting, stopWaiting);
   });
