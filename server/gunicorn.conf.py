@@ -1,3 +1,4 @@
+import gc
 import os
 
 wsgi_app = "wsgi:app"
@@ -13,8 +14,16 @@ preload_app = False
 # Exceeds the model deadline, so a restart lets questions in flight finish.
 graceful_timeout = 30
 
+# A persistent connection stays with one worker however busy it is. A new one goes to a free worker.
+keepalive = 0
+
 control_socket_disable = True
 
 # Omits the client address, the query string and all headers.
 accesslog = "-"
 access_log_format = "%(t)s %(m)s %(U)s %(s)s %(M)sms"
+
+
+def post_worker_init(worker: object) -> None:
+    # Excludes the imported modules from garbage collection, which pauses all threads of a worker.
+    gc.freeze()

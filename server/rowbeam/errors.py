@@ -70,7 +70,7 @@ class ErrorResponse(ResponseSchema):
 
 
 class ApiError(Exception):
-    """Ends the request with an `ErrorResponse`."""
+    """Ends the request with an `ErrorResponse`. `message` may be logged: quote no input in it."""
 
     def __init__(
         self, code: ErrorCode, message: str, retry_after_seconds: int | None = None
@@ -82,7 +82,7 @@ class ApiError(Exception):
 
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_http_error)
-    app.register_error_handler(ApiError, _build_response)
+    app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(exc.OperationalError, _handle_database_error)
     app.register_error_handler(exc.TimeoutError, _handle_database_error)
 
@@ -93,6 +93,12 @@ def _build_response(error: ApiError) -> Response:
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(error.retry_after_seconds)
     return response
+
+
+def _handle_api_error(error: ApiError) -> Response:
+    if STATUS_BY_CODE[error.code] >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        logger.error("%s: %s", error.code, error, exc_info=error.__cause__)
+    return _build_response(error)
 
 
 def _handle_database_error(error: Exception) -> Response:

@@ -5,7 +5,7 @@ import math
 from datetime import datetime, timedelta
 
 from flask import request
-from sqlalchemy import case, func
+from sqlalchemy import Executable, Interval, bindparam, case, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,29 +27,39 @@ class RateLimitError(ApiError):
         super().__init__(ErrorCode.RATE_LIMITED, message, math.ceil(retry_after.total_seconds()))
 
 
+def _build_increment_statement() -> Executable:
+    counter = RateLimitCounter
+    is_expired = counter.expires_at <= func.now()
+    window_end = func.now() + bindparam("window", type_=Interval)
+    return (
+        insert(counter)
+        .values(key_hash=bindparam("key_hash"), request_count=1, expires_at=window_end)
+        .on_conflict_do_update(
+            index_elements=[counter.key_hash],
+            set_={
+                "request_count": case((is_expired, 1), else_=counter.request_count + 1),
+                "expires_at": case((is_expired, window_end), else_=counter.expires_at),
+            },
+        )
+        .returning(counter.request_count, counter.expires_at, func.now())
+    )
+
+
+# Building this statement takes longer than running it.
+_INCREMENT_STATEMENT = _build_increment_statement()
+
+
 def enforce_rate_limit(
     name: str, subject: str, max_count: int, window: timedelta = timedelta(hours=1)
 ) -> None:
     """Counts one request by `subject` in the caller's transaction."""
-    is_expired = RateLimitCounter.expires_at <= func.now()
-    request_count, expires_at, now = db.session.execute(
-        insert(RateLimitCounter)
-        .values(
-            key_hash=compute_keyed_hash(name, subject),
-            request_count=1,
-            expires_at=func.now() + window,
+    request_count, expires_at, now = (
+        db.session.connection()
+        .execute(
+            _INCREMENT_STATEMENT, {"key_hash": compute_keyed_hash(name, subject), "window": window}
         )
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_hash],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case(
-                    (is_expired, func.now() + window), else_=RateLimitCounter.expires_at
-                ),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at, func.now())
-    ).one()
+        .one()
+    )
     if request_count > max_count:
         raise RateLimitError(f"Exceeded {name}={max_count}", expires_at - now)
 

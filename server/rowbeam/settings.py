@@ -1,7 +1,9 @@
 """Configuration. Each field is read from the environment variable of its name in upper case."""
 
+from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
+from cryptography.x509 import load_der_x509_certificate
 from openai.types import ReasoningEffort
 from pydantic import Field, FilePath, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -27,6 +29,13 @@ class AppSettings(EnvironmentSettings):
     hourly_event_requests_per_ip: int = 600
     hourly_questions_per_account: int = 200
     hourly_order_requests_per_account: int = 120
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: SecretStr) -> SecretStr:
+        if not url.get_secret_value().startswith("postgres"):
+            raise ValueError("expected a postgresql:// address")
+        return url
 
     @field_validator("sandbox_account_emails", mode="before")
     @classmethod
@@ -55,6 +64,13 @@ class AppleSettings(EnvironmentSettings):
     apple_bundle_id: str
     apple_app_id: int
     apple_root_certificate_file: FilePath
+
+    @field_validator("apple_root_certificate_file")
+    @classmethod
+    def check_certificate(cls, path: Path) -> Path:
+        """Apple's library would report an unreadable root as an invalid receipt."""
+        load_der_x509_certificate(path.read_bytes())
+        return path
 
 
 class GoogleSettings(EnvironmentSettings):

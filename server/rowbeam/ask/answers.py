@@ -5,7 +5,6 @@ checks the balance again as it charges: if concurrent questions spent the last c
 is withheld.
 """
 
-import logging
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -26,8 +25,6 @@ MAX_CALLS_IN_FLIGHT = 3
 IN_FLIGHT_RETRY_AFTER = timedelta(seconds=5)
 # Equals the app's request timeout. A later answer would not reach the user.
 CALL_LIFETIME = timedelta(seconds=30)
-
-logger = logging.getLogger(__name__)
 
 
 def answer_question(account_id: UUID, request: AskRequest) -> AskResponse:
@@ -84,7 +81,6 @@ def _generate_answer(account_id: UUID, request: AskRequest) -> SqlAnswer:
     try:
         return get_services().sql_generator.generate_sql(request, account_hash)
     except SqlGenerationError as error:
-        logger.warning("SQL generation failed: %s", error)
         is_timeout = isinstance(error, SqlGenerationTimeoutError)
         code = ErrorCode.MODEL_TIMEOUT if is_timeout else ErrorCode.MODEL_UNAVAILABLE
         raise ApiError(code, str(error)) from error

@@ -1,7 +1,7 @@
 import asyncio
 import threading
 
-from openai import APIStatusError, AsyncOpenAI, OpenAIError
+from openai import APIStatusError, AsyncOpenAI
 from openai.types.responses import ParsedResponse
 
 from rowbeam.ask.prompt import INSTRUCTIONS, build_input
@@ -55,7 +55,7 @@ class OpenAiSqlGenerator:
             raise SqlGenerationTimeoutError(message) from error
         except APIStatusError as error:
             raise SqlGenerationError(f"OpenAI returned status {error.status_code}") from error
-        except (OpenAIError, ValueError) as error:  # Malformed JSON raises a `ValueError`.
+        except Exception as error:  # A malformed response raises types outside `OpenAIError`.
             raise SqlGenerationError(f"OpenAI call raised {type(error).__name__}") from error
         return _extract_answer(response)
 

@@ -1,12 +1,16 @@
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import FailFast, Field, StringConstraints
 
 from rowbeam.schemas import RequestSchema, ResponseSchema
 
 MAX_SQL_LENGTH = 20_000
 
+ItemT = TypeVar("ItemT")
+
+# Stops at the first invalid item, so that a large invalid body is rejected quickly.
+FailFastList = Annotated[list[ItemT], FailFast()]
 Identifier = Annotated[str, StringConstraints(min_length=1, max_length=64)]
 Question = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)]
 ModelSql = Annotated[
@@ -21,20 +25,20 @@ class AskColumn(RequestSchema):
 
 
 class AskForeignKey(RequestSchema):
-    columns: list[Identifier]
+    columns: FailFastList[Identifier]
     ref_table: Identifier
-    ref_columns: list[Identifier]
+    ref_columns: FailFastList[Identifier]
 
 
 class AskTable(RequestSchema):
     name: Identifier
-    columns: list[AskColumn]
-    primary_key: list[Identifier]
-    foreign_keys: list[AskForeignKey]
+    columns: FailFastList[AskColumn]
+    primary_key: FailFastList[Identifier]
+    foreign_keys: FailFastList[AskForeignKey]
 
 
 class AskSchema(RequestSchema):
-    tables: list[AskTable] = Field(max_length=150)
+    tables: FailFastList[AskTable] = Field(max_length=150)
 
 
 class AskHistoryEntry(RequestSchema):
@@ -55,7 +59,7 @@ class AskRequest(RequestSchema):
     question: Question
     # `BaseModel` already has an attribute named `schema`.
     database_schema: AskSchema = Field(alias="schema")
-    history: list[AskHistoryEntry] = Field(
+    history: FailFastList[AskHistoryEntry] = Field(
         default_factory=list, max_length=5, description="Earlier questions, oldest first."
     )
     repair: AskRepair | None = None

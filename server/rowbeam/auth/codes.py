@@ -1,7 +1,6 @@
 """One-time sign-in codes. Nothing here reads accounts, so no response can reveal one."""
 
 import hmac
-import logging
 import secrets
 from datetime import timedelta
 
@@ -20,8 +19,6 @@ CODE_LIFETIME = timedelta(minutes=10)
 RESEND_INTERVAL = timedelta(seconds=60)
 MAX_ATTEMPT_COUNT = 5
 
-logger = logging.getLogger(__name__)
-
 
 def send_new_code(email: str) -> None:
     """Replaces the address's code, commits, and mails the new code."""
@@ -32,7 +29,6 @@ def send_new_code(email: str) -> None:
     try:
         get_services().mailer.send_sign_in_code(email, code, CODE_LIFETIME)
     except MailError as error:
-        logger.exception("Sending a sign-in code failed")
         # An undelivered code must not delay the next request by `RESEND_INTERVAL`.
         db.session.execute(delete(SignInCode).filter_by(email=email, code_hash=code_hash))
         db.session.commit()

@@ -41,6 +41,7 @@ def verify_code(body: VerifyCodeRequest) -> VerifyCodeResponse:
     """Exchange a sign-in code for a token, creating the account if it is new"""
     max_count = get_settings().hourly_code_attempts_per_ip
     enforce_rate_limit("HOURLY_CODE_ATTEMPTS_PER_IP", get_client_network(), max_count)
+    db.session.commit()  # The attempt counts even if it fails.
     consume_code(body.email, body.code)
     account = get_or_create_account(body.email)
     token = create_session_token(account)
