@@ -3,6 +3,7 @@ import type { DatabaseSession } from '../database/database-session';
 import { buildCriteriaConditions } from './filter-conditions';
 import { isSelectDenied, loadReadableTable } from './load-readable-table';
 import {
+  FIRST_PAGE,
   getAdjacentPosition,
   getPageRange,
   type PageCursor,
@@ -10,7 +11,7 @@ import {
   type PageRange,
 } from './page-position';
 import type { QualifiedTable } from './qualified-table';
-import type { RowCriteria } from './row-filter';
+import { NO_CRITERIA, type RowCriteria } from './row-filter';
 import { buildRowSelection, isLargeColumn } from './row-selection';
 import {
   buildWhere,
@@ -196,4 +197,17 @@ export async function countRows(
     signal,
   );
   return Number(rows[0]?.[0]);
+}
+
+export function loadFirstPage(
+  session: DatabaseSession,
+  table: QualifiedTable,
+  criteria: Partial<RowCriteria>,
+  signal?: AbortSignal,
+): Promise<Page> {
+  return loadPage(
+    session,
+    { table, criteria: { ...NO_CRITERIA, ...criteria }, position: FIRST_PAGE },
+    signal,
+  );
 }

@@ -27,6 +27,8 @@ export interface RowCriteria {
   key?: RowKey;
 }
 
+export const NO_CRITERIA: RowCriteria = { filters: [], search: '' };
+
 const EQUALITY_OPERATORS: FilterOperator[] = ['equal', 'notEqual'];
 const RANGE_OPERATORS: FilterOperator[] = [
   'less',

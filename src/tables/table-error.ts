@@ -5,7 +5,8 @@ import {
 import { t } from '../i18n';
 
 type TableErrorCode =
-  | 'tableMissing' | 'columnMissing'
+  | 'tableMissing'
+  | 'columnMissing'
   | 'rowMissing'
   | 'rowChanged'
   | 'valueTooLarge';

@@ -10,6 +10,7 @@ import type { Cell } from '../../tables/cell';
 import type { GridColumn, GridSort } from './grid-column';
 import { GridHeaderCell } from './GridHeaderCell';
 import { GridRow } from './GridRow';
+import { ScrollThumb } from './ScrollThumb';
 import { useGridWindow } from './use-grid-window';
 
 interface Props {
@@ -23,9 +24,9 @@ interface Props {
   /** The grid scrolls to its first row when this changes. */
   scrollResetKey?: unknown;
   refreshControl?: ScrollViewProps['refreshControl'];
-  isLinkCell?: (row: Cell[], columnIndex: number) => boolean;
+  isLinkCell?: (rowIndex: number, columnIndex: number) => boolean;
   onPressCell: (rowIndex: number, columnIndex: number) => void;
-  onPressHeader?: (columnIndex: number) => void;
+  onPressHeader?: (column: GridColumn) => void;
 }
 
 /**
@@ -95,7 +96,7 @@ export function DataGrid({
                 sortDirection={
                   sort?.columnIndex === index ? sort.direction : undefined
                 }
-                onPress={onPressHeader && (() => onPressHeader(index))}
+                onPress={onPressHeader && (() => onPressHeader(column))}
               />
             ))}
           </View>
@@ -121,6 +122,7 @@ export function DataGrid({
             testID="grid-horizontal-scroll"
             horizontal
             nestedScrollEnabled
+            showsHorizontalScrollIndicator={false}
             bounces={false}
             overScrollMode="never"
             keyboardShouldPersistTaps="handled"
@@ -146,6 +148,13 @@ export function DataGrid({
             ))}
           </Animated.ScrollView>
         </ScrollView>
+        {contentWidth > grid.viewportWidth && (
+          <ScrollThumb
+            scrollX={scrollX}
+            viewportWidth={grid.viewportWidth}
+            contentWidth={contentWidth}
+          />
+        )}
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ interface Props {
   height: number;
   columnWindow: ColumnWindow;
   isSelected: boolean;
-  isLinkCell?: (row: Cell[], columnIndex: number) => boolean;
+  isLinkCell?: (rowIndex: number, columnIndex: number) => boolean;
   onPressCell: (rowIndex: number, columnIndex: number) => void;
 }
 
@@ -40,7 +40,7 @@ export const GridRow = memo(
           columnIndex={index}
           width={width}
           isNumeric={column.isNumeric}
-          isLink={isLinkCell?.(row, index) ?? false}
+          isLink={isLinkCell?.(rowIndex, index) ?? false}
           onPress={onPressCell}
         />
       ))}

@@ -41,6 +41,7 @@ export function ResultGrid({
       result.columns.map(({ name, kind }) => ({
         name,
         isNumeric: kind === 'number',
+        isText: kind === 'text',
       })),
     [result.columns],
   );

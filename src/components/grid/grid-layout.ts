@@ -1,30 +1,25 @@
 import { bisectLeft, bisectRight, cumsum } from 'd3-array';
-import { clamp, sum, sumBy } from 'es-toolkit';
+import { clamp, sum } from 'es-toolkit';
+import { estimateMaxWidth, estimateTextWidth } from '../../charts/text-width';
 import { isPartialValue, type Cell } from '../../tables/cell';
 import { formatCell } from '../../tables/format-cell';
 import type { GridColumn } from './grid-column';
 
 const CELL_FONT_SIZE = 14;
+/** Tabular figures are wider than proportional ones. */
+const NUMBER_FONT_SIZE = CELL_FONT_SIZE * 1.04;
+const HEADER_FONT_SIZE = 13;
 const CAPTION_FONT_SIZE = 11;
 const CELL_PADDING = 26;
 const ICON_WIDTH = 17;
 const MIN_CONTENT_WIDTH = 24;
 const MAX_TEXT_WIDTH = 260;
+const MIN_SHRUNK_WIDTH = 140;
 /** Enough for the longest DECIMAL, so that no number is cut off. */
 const MEASURED_CHARACTER_COUNT = 70;
-const SAMPLED_ROW_COUNT = 8;
+const SAMPLED_ROW_COUNT = 4;
 /** Space before the first column and after the last. */
 const EDGE_INSET = 4;
-
-/** Widths in em, generous enough for San Francisco, Roboto and Inter. */
-const DEFAULT_CHARACTER_WIDTH = 0.6;
-const CHARACTER_CLASSES = [
-  { pattern: /[ijlI .,:;'!|]/g, width: 0.3 },
-  { pattern: /[\d-]/g, width: 0.65 },
-  { pattern: /[A-HJ-LN-VX-Z]/g, width: 0.72 },
-  { pattern: /[mwMW@%]/g, width: 0.95 },
-  { pattern: /[\u2000-\uFFFF]/g, width: 1.05 },
-];
 
 /** The mounted columns, and the space that stands for the others. */
 export interface ColumnWindow {
@@ -34,16 +29,6 @@ export interface ColumnWindow {
 
 export function getRowHeight(fontScale: number): number {
   return Math.max(44, Math.ceil(20 * fontScale) + 16);
-}
-
-/** React Native cannot measure text without mounting it. */
-function estimateTextWidth(text: string, fontSize: number): number {
-  const adjustment = sumBy(
-    CHARACTER_CLASSES,
-    ({ pattern, width }) =>
-      (text.match(pattern)?.length ?? 0) * (width - DEFAULT_CHARACTER_WIDTH),
-  );
-  return (text.length * DEFAULT_CHARACTER_WIDTH + adjustment) * fontSize;
 }
 
 function getCellLength(cell: Cell): number {
@@ -76,18 +61,18 @@ export function measureColumnWidths(
   return columns.map((column, index) => {
     const hasKeyIcon = column.isPrimaryKey || column.isForeignKey;
     const headerWidth = Math.max(
-      estimateTextWidth(column.name, CELL_FONT_SIZE) +
+      estimateTextWidth(column.name, HEADER_FONT_SIZE) +
         (hasKeyIcon || isSortable ? ICON_WIDTH : 0),
       estimateTextWidth(column.caption ?? '', CAPTION_FONT_SIZE),
     );
-    const textWidths = sampleCells(rows, index).map(cell =>
-      estimateTextWidth(
-        formatCell(cell, MEASURED_CHARACTER_COUNT),
-        CELL_FONT_SIZE,
-      ),
+    const texts = sampleCells(rows, index).map(cell =>
+      formatCell(cell, MEASURED_CHARACTER_COUNT),
     );
     const cellWidth =
-      Math.max(...textWidths) + (column.isForeignKey ? ICON_WIDTH : 0);
+      estimateMaxWidth(
+        texts,
+        column.isNumeric ? NUMBER_FONT_SIZE : CELL_FONT_SIZE,
+      ) + (column.isForeignKey ? ICON_WIDTH : 0);
     const contentWidth = Math.max(
       clamp(headerWidth, MIN_CONTENT_WIDTH, MAX_TEXT_WIDTH),
       column.isNumeric ? cellWidth : Math.min(cellWidth, MAX_TEXT_WIDTH),
@@ -98,6 +83,25 @@ export function measureColumnWidths(
 
 export function getContentWidth(widths: number[]): number {
   return sum(widths) + 2 * EDGE_INSET;
+}
+
+/** Narrows the wide text columns if that lets every column fit, and otherwise changes nothing. */
+export function fitColumnWidths(
+  columns: GridColumn[],
+  widths: number[],
+  viewportWidth: number,
+): number[] {
+  const overflow = getContentWidth(widths) - viewportWidth;
+  const getSlack = (width: number, index: number): number =>
+    columns[index]?.isText ? Math.max(0, width - MIN_SHRUNK_WIDTH) : 0;
+  const totalSlack = sum(widths.map(getSlack));
+  if (overflow <= 0 || overflow > totalSlack) {
+    return widths;
+  }
+  return widths.map(
+    (width, index) =>
+      width - Math.ceil((overflow * getSlack(width, index)) / totalSlack),
+  );
 }
 
 /** Selects the columns that overlap the span from `left` to `right`. */

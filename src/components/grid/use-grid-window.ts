@@ -3,6 +3,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import type { Cell } from '../../tables/cell';
 import type { GridColumn } from './grid-column';
 import {
+  fitColumnWidths,
   getColumnWindow,
   getContentWidth,
   getRowHeight,
@@ -24,6 +25,7 @@ interface Options {
 
 interface GridWindow {
   rowHeight: number;
+  viewportWidth: number;
   contentWidth: number;
   contentHeight: number;
   /** The body's height if `maxVisibleRowCount` is set. */
@@ -62,9 +64,13 @@ export function useGridWindow({
   const [offsetX, setOffsetX] = useState(0);
   const [offsetY, setOffsetY] = useState(0);
 
-  const widths = useMemo(
+  const naturalWidths = useMemo(
     () => measureColumnWidths(columns, rows, { fontScale, isSortable }),
     [columns, rows, fontScale, isSortable],
+  );
+  const widths = useMemo(
+    () => fitColumnWidths(columns, naturalWidths, viewport.width),
+    [columns, naturalWidths, viewport.width],
   );
   const contentWidth = getContentWidth(widths);
   const [left, right] = getMountedSpan(offsetX, viewport.width, contentWidth);
@@ -87,6 +93,7 @@ export function useGridWindow({
 
   return {
     rowHeight,
+    viewportWidth: viewport.width,
     contentWidth,
     contentHeight,
     fixedHeight,

@@ -8,9 +8,9 @@ export const tables = {
     views_other: '{{count, number}} views',
     columns_one: '{{count, number}} column',
     columns_other: '{{count, number}} columns',
-    estimate: '~{{estimate}} rows',
+    estimate_one: '{{estimate}} row',
+    estimate_other: '{{estimate}} rows',
     view: 'View',
-    noPrimaryKey: 'No primary key',
     emptyTitle: 'No tables yet',
     emptyMessage:
       'This database has no tables, or your account can’t see them.',
@@ -19,6 +19,7 @@ export const tables = {
     label: 'Table view',
     rows: 'Rows',
     structure: 'Structure',
+    showTables: 'Show tables',
     offlineTitle: 'Waiting for the connection',
     offlineMessage: 'This loads as soon as you’re connected again.',
   },
@@ -38,6 +39,7 @@ export const tables = {
     noMatchesTitle: 'No matching rows',
     noFilterMatches: 'No row in {{table}} matches these filters.',
     noSearchMatches: 'Nothing found for “{{search}}” in {{table}}.',
+    clearSort: 'Stop sorting by {{column}}',
     showAll: 'Show all rows',
     emptyPageTitle: 'No rows on this page',
     emptyPageMessage: 'They were deleted, or no longer match.',
@@ -65,7 +67,6 @@ export const tables = {
     column: 'Column',
     operator: 'Operator',
     value: 'Value',
-    choose: 'Choose',
     edit: 'Edit filter {{filter}}',
     remove: 'Remove filter {{filter}}',
     wholeDay: 'A date without a time stands for the whole day.',
@@ -96,6 +97,8 @@ export const tables = {
   },
   structure: {
     columns: 'Columns',
+    noColumns: 'The database lists no columns for this view.',
+    refresh: 'Refresh structure',
     indexes: 'Indexes',
     foreignKeys: 'Foreign keys',
     primaryKey: 'Primary key',
@@ -128,7 +131,6 @@ export const tables = {
     toggle: '{{column}} is on',
     lookUp: 'Look up {{column}}',
     load: 'Load to edit',
-    loadColumn: 'Load {{column}} to edit',
     searchTable: 'Search {{table}}',
     firstRows: 'These are the first {{count}} rows. Search to find others.',
     invalid: 'Check {{columns}}',
@@ -146,11 +148,14 @@ export const tables = {
     action: 'Delete row',
     title: 'Delete this row?',
     message:
-      '{{row}} will be deleted from {{table}} in the live database. This can’t be undone.',
-    otherDatabases: 'Tables in other databases couldn’t be checked.',
+      'The row with {{key}} will be deleted from {{table}} in the live database. This can’t be undone.',
   },
   cascades: {
     label: 'Also changes',
+    otherDatabases: {
+      pending: 'Checking tables in other databases…',
+      error: 'Tables in other databases couldn’t be checked.',
+    },
     delete: 'Related rows are deleted',
     update: 'Related rows get the new key',
     setNull: 'Related rows get NULL as their key',
@@ -188,7 +193,10 @@ export const tables = {
     exactByteCount: 'The number of bytes must be exactly {{max}}.',
   },
   errors: {
-    tableMissing: {title: 'Table not found', message: 'It was dropped or renamed, or your account can’t see it.'},
+    tableMissing: {
+      title: 'Table not found',
+      message: 'It was dropped or renamed, or your account can’t see it.',
+    },
     columnMissing: {
       title: 'Column not found',
       message:

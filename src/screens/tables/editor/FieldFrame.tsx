@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import type { Column } from '../../../database/schema';
+import { t } from '../../../i18n';
+import { useWorkspaceStore } from '../../../stores/workspace-store';
+import { parseColumnType } from '../../../tables/column-type';
+import { appendTimeZone } from '../components/append-time-zone';
+
+/** Extends a control upwards over the field's label, which makes it a full-size touch target. */
+export const CONTROL_CLASS = '-mt-5 min-h-[50px] pb-1 pt-5';
+
+interface Props {
+  column: Column;
+  error?: string;
+  /** Controls at the trailing edge. */
+  accessory?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A column's name and type above its value. */
+export function FieldFrame({
+  column,
+  error,
+  accessory,
+  footer,
+  children,
+}: Props): ReactNode {
+  const timeZone = useWorkspaceStore(state => state.session?.server.timeZone);
+  const { name, members } = parseColumnType(column.type);
+  const typeText = appendTimeZone(
+    members.length > 0 ? name : column.type,
+    column,
+    timeZone,
+  );
+  return (
+    <View className="px-4 pt-2">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="footnote" tone="muted">
+            <Text
+              variant="footnote"
+              tone={error ? 'danger' : 'foreground'}
+              className="font-semibold"
+            >
+              {column.name}
+            </Text>
+            {`  ${typeText}`}
+            {column.isPk && ` · ${t('tables.editor.primaryKey')}`}
+          </Text>
+          <View className="flex-row items-center gap-2">{children}</View>
+        </View>
+        <View className="flex-row items-center gap-2 pb-2">{accessory}</View>
+      </View>
+      {footer}
+      {error ? (
+        <Text role="alert" variant="footnote" tone="danger" className="pb-2.5">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
