@@ -15,12 +15,12 @@ export const account = {
     emailInvalid: 'Enter one email address, like you@example.com.',
     sendCode: 'Send code',
     enterEarlierCode: 'I already have a code',
-    footnote: 'No password needed. Your connections are never sent to us.',
+    footnote: 'Your connections are never sent to us.',
   },
   code: {
     title: 'Check your email',
     messageBeforeEmail: 'Enter the 6-digit code we sent to ',
-    messageAfterEmail: '. It works for 10 minutes.',
+    messageAfterEmail: '. It works for 10\u00A0minutes.',
     label: 'Sign-in code',
     tooLong: 'The code has only 6 digits.',
     resend: 'Send a new code',
@@ -91,7 +91,7 @@ export const account = {
       refunded: 'Refunded',
     },
   },
-  offline: 'Connect to buy credits and update your balance.',
+  offline: 'Go online to buy credits and see purchases.',
   signOut: 'Sign out',
   deletion: {
     action: 'Delete account',
@@ -140,7 +140,7 @@ export const account = {
     },
     codeIncorrect: {
       title: 'Wrong code',
-      message: 'That code isn’t right. Check the newest email and try again.',
+      message: 'That code isn’t right. Check the newest email.',
     },
     codeExpired: {
       title: 'Code expired',

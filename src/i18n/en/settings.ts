@@ -4,7 +4,7 @@ export const settings = {
   unreadable: {
     title: 'Can’t read your saved settings',
     message:
-      'They’re damaged or from a newer version. Rowbeam starts locked with sharing off, and changes last until you close it. Replace them to keep the settings below.',
+      'Until you replace them with those below, Rowbeam starts locked and shares nothing.',
     replace: 'Replace',
   },
   theme: { label: 'Theme', system: 'System', dark: 'Dark', light: 'Light' },
@@ -18,7 +18,7 @@ export const settings = {
     notEnabled: 'App lock wasn’t turned on',
     paused: 'App lock is paused: this device has no passcode',
     locked: 'Rowbeam is locked',
-    lockedMessage: 'Unlock with your face, fingerprint or device passcode.',
+    lockedMessage: 'Use your face, fingerprint or device passcode.',
     unlock: 'Unlock',
     unlockReason: 'Unlock Rowbeam',
   },
@@ -61,13 +61,13 @@ export const settings = {
       title: 'Questions and table structure',
       destination: 'Rowbeam and OpenAI, if you allow',
       message:
-        'Ask sends your question as you typed it, with table and column names, types (including ENUM and SET options) and keys. A follow-up adds earlier questions and the AI’s SQL; a fix adds the error’s number and position. We don’t store this text. OpenAI may keep it for 30 days to detect abuse, and doesn’t get your email.',
+        'Ask sends your question as you typed it, with table and column names, types (including ENUM and SET options) and keys. A follow-up adds earlier questions and the AI’s SQL; a fix adds the error’s number and position. We don’t store this text. OpenAI may keep it for 30 days to detect abuse, under a coded ID instead of your email.',
     },
     account: {
       title: 'Email, credits and purchases',
       destination: 'Rowbeam, if you sign in',
       message:
-        'We keep them until you delete your account. Apple or Google takes the payment, so we never see your card.',
+        'We keep them until you delete your account. Apple or Google takes the payment, so we never see your card. To limit abuse, we also count recent requests from each network address.',
     },
     usage: {
       title: 'Usage data',
