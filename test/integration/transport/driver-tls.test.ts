@@ -89,6 +89,15 @@ it.each([
   });
 });
 
+it("does not apply one connection's CA to the next", async () => {
+  const first = await connectDatabase(server, { tls: TRUSTED });
+
+  await expect(
+    connectDatabase(server, { tls: { hostName: 'db.internal' } }),
+  ).rejects.toMatchObject({ code: 'tlsUnknownIssuer' });
+  expect(await first.readValue('SELECT 1')).toBe('1');
+});
+
 it('rejects an expired certificate', async () => {
   await installCertificate(
     createServerCertificate({ issuer, names, validDayCount: -1 }),

@@ -15,10 +15,6 @@ inline void convertToJs(napi_env env, double value, napi_value* result) {
   napi_create_double(env, value, result);
 }
 
-inline void convertToJs(napi_env env, const std::string& value, napi_value* result) {
-  napi_create_string_utf8(env, value.data(), value.size(), result);
-}
-
 inline void convertToJs(napi_env env, const std::shared_ptr<ArrayBuffer>& value, napi_value* result) {
   void* data;
   napi_create_arraybuffer(env, value->size(), &data, result);
