@@ -6,7 +6,6 @@ export default async function startTestStack() {
   // A development build of React reports the warnings that the tests check for.
   process.env.NODE_ENV = 'development';
   const { registerCleanup, runCleanups } = createCleanupList();
-  let flaskOutput = '';
   const options = {
     ports: {
       api: await findFreePort(),
@@ -17,7 +16,6 @@ export default async function startTestStack() {
     flask: {
       serverArguments: ['--temporary'],
       environment: { OPENAI_API_KEY: '' },
-      onOutput: text => (flaskOutput += text),
     },
     previewMode: 'static',
     isEmpty: false,
@@ -27,7 +25,6 @@ export default async function startTestStack() {
       await startStack(options, registerCleanup),
     );
   } catch (error) {
-    console.error(flaskOutput);
     await runCleanups();
     throw error;
   }
