@@ -12,10 +12,11 @@ from rowbeam import health
 from rowbeam.accounts import routes as accounts
 from rowbeam.ask import routes as ask
 from rowbeam.auth import routes as auth
-from rowbeam.errors import MAX_BODY_BYTES, ErrorResponse, register_error_handlers
+from rowbeam.errors import ErrorResponse, register_error_handlers
 from rowbeam.events import routes as events
 from rowbeam.orders import routes as orders
 
+DEFAULT_MAX_BODY_BYTES = 128 * 1024
 SCHEMA_PREFIX = "#/components/schemas/"
 
 
@@ -30,7 +31,7 @@ def create_api() -> APIFlask:
     app = APIFlask("rowbeam", title="Rowbeam API", version="1.0.0", enable_openapi=False)
     app.json = StrictJsonProvider(app)
     app.config.update(
-        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        MAX_CONTENT_LENGTH=DEFAULT_MAX_BODY_BYTES,
         OPENAPI_VERSION="3.1.0",
         AUTO_AUTH_ERROR_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,

@@ -5,13 +5,12 @@ from enum import StrEnum, auto
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, jsonify
+from flask import Response, jsonify, request
 from pydantic import Field, ValidationError
 from sqlalchemy import exc
 
 from rowbeam.schemas import ResponseSchema
 
-MAX_BODY_BYTES = 1024 * 1024
 MAX_FIELD_PATH_LENGTH = 100
 
 logger = logging.getLogger(__name__)
@@ -123,10 +122,12 @@ def _convert_http_error(error: HTTPError) -> ApiError:
             return ApiError(ErrorCode.NOT_FOUND, status.phrase)
         case HTTPStatus.METHOD_NOT_ALLOWED:
             return ApiError(ErrorCode.METHOD_NOT_ALLOWED, status.phrase)
-        case HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
-            return ApiError(ErrorCode.REQUEST_TOO_LARGE, f"Body exceeds {MAX_BODY_BYTES} bytes")
-        case HTTPStatus.BAD_REQUEST:
+        # Werkzeug truncates a chunked body at the limit, which then looks like invalid JSON.
+        case HTTPStatus.BAD_REQUEST if request.stream.tell() != request.max_content_length:
             return ApiError(ErrorCode.INVALID_REQUEST, "Body is not valid JSON in UTF-8")
+        case HTTPStatus.BAD_REQUEST | HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            message = f"Body exceeds {request.max_content_length} bytes"
+            return ApiError(ErrorCode.REQUEST_TOO_LARGE, message)
         case _:
             return ApiError(ErrorCode.INTERNAL_ERROR, status.phrase)
 

@@ -15,19 +15,19 @@ from tests.support.database import get_credit_balance, get_ledger
 
 
 @pytest.fixture
-def apple():
+def apple_authority():
     with AppleAuthority() as authority:
         yield authority
 
 
 @pytest.fixture
-def apple_store(apple, tmp_path):
-    return AppStoreVerifier(apple.create_settings(tmp_path))
+def apple_store(apple_authority, tmp_path):
+    return AppStoreVerifier(apple_authority.create_settings(tmp_path))
 
 
 @pytest.fixture
-def receipt(apple, order_id):
-    return apple.sign_transaction(order_id)
+def receipt(apple_authority, order_id):
+    return apple_authority.sign_transaction(order_id)
 
 
 @pytest.fixture
@@ -37,9 +37,11 @@ def credited_receipt(client, account, order_id, receipt):
 
 
 @pytest.fixture
-def refund(apple, order_id):
+def refund_notification(apple_authority, order_id):
     """The refund notification for `receipt`."""
-    return apple.sign_notification("REFUND", apple.sign_transaction(order_id, revocationDate=1))
+    return apple_authority.sign_notification(
+        "REFUND", apple_authority.sign_transaction(order_id, revocationDate=1)
+    )
 
 
 def post_notification(client, signed_payload):
@@ -50,8 +52,8 @@ def test_signed_transaction_is_credited(client, account, order_id, receipt):
     assert post_receipt(client, account, order_id, receipt).json["creditBalance"] == 50
 
 
-def test_account_token_is_case_insensitive(client, account, order_id, apple):
-    receipt = apple.sign_transaction(order_id.upper())
+def test_account_token_is_case_insensitive(client, account, order_id, apple_authority):
+    receipt = apple_authority.sign_transaction(order_id.upper())
 
     assert post_receipt(client, account, order_id.upper(), receipt).json["creditBalance"] == 50
 
@@ -70,8 +72,10 @@ def test_account_token_is_case_insensitive(client, account, order_id, apple):
     ],
     ids=str,
 )
-def test_mismatched_transaction_credits_nothing(client, account, order_id, apple, overrides):
-    receipt = apple.sign_transaction(order_id, **overrides)
+def test_mismatched_transaction_credits_nothing(
+    client, account, order_id, apple_authority, overrides
+):
+    receipt = apple_authority.sign_transaction(order_id, **overrides)
 
     assert get_error(post_receipt(client, account, order_id, receipt)) == (422, "receipt_invalid")
     assert get_credit_balance(account.id) == 0
@@ -88,53 +92,65 @@ def test_untrusted_chain_is_rejected(client, settings, account, order_id, enviro
     assert get_error(response) == (422, "receipt_invalid")
 
 
-def test_signature_of_other_transaction_is_rejected(client, account, order_id, apple, receipt):
+def test_signature_of_other_transaction_is_rejected(
+    client, account, order_id, apple_authority, receipt
+):
     header, payload, _ = receipt.split(".")
-    _, _, signature = apple.sign_transaction(order_id, transactionId="7").split(".")
+    _, _, signature = apple_authority.sign_transaction(order_id, transactionId="7").split(".")
 
     response = post_receipt(client, account, order_id, f"{header}.{payload}.{signature}")
 
     assert get_error(response) == (422, "receipt_invalid")
 
 
-def test_revoked_certificate_is_rejected(client, account, order_id, apple, receipt):
-    apple.certificate_status = OCSPCertStatus.REVOKED
+def test_revoked_certificate_is_rejected(client, account, order_id, apple_authority, receipt):
+    apple_authority.certificate_status = OCSPCertStatus.REVOKED
 
     assert get_error(post_receipt(client, account, order_id, receipt)) == (422, "receipt_invalid")
 
 
-def test_ocsp_outage_is_retryable(client, account, order_id, apple, receipt):
-    apple.stop_server()
+def test_ocsp_outage_is_retryable(client, account, order_id, apple_authority, receipt):
+    apple_authority.stop_server()
 
     assert get_error(post_receipt(client, account, order_id, receipt)) == (503, "store_unavailable")
 
 
-def test_sandbox_purchase_credits_configured_account(client, settings, account, order_id, apple):
+def test_sandbox_purchase_credits_configured_account(
+    client, settings, account, order_id, apple_authority
+):
     settings.sandbox_account_emails = {account.email}
-    receipt = apple.sign_transaction(order_id, environment="Sandbox")
+    receipt = apple_authority.sign_transaction(order_id, environment="Sandbox")
 
     assert post_receipt(client, account, order_id, receipt).json["creditBalance"] == 50
 
 
-def test_repeated_refund_adds_one_ledger_entry(client, account, credited_receipt, refund):
-    statuses = run_concurrently(5, lambda _: post_notification(client, refund).status_code)
+def test_repeated_refund_adds_one_ledger_entry(
+    client, account, credited_receipt, refund_notification
+):
+    statuses = run_concurrently(
+        5, lambda _: post_notification(client, refund_notification).status_code
+    )
 
     assert statuses == [204] * 5
     assert get_ledger(account.id) == [("purchase", 50), ("refund", -50)]
     assert get_order_statuses(client, account) == ["refunded"]
 
 
-def test_refund_of_spent_credits_disables_ask(client, account, credited_receipt, refund):
+def test_refund_of_spent_credits_disables_ask(
+    client, account, credited_receipt, refund_notification
+):
     post_question(client, account)
 
-    post_notification(client, refund)
+    post_notification(client, refund_notification)
 
     assert get_credit_balance(account.id) == -1
     assert get_error(post_question(client, account)) == (402, "insufficient_credits")
 
 
-def test_receipt_submitted_after_refund_adds_nothing(client, account, order_id, receipt, refund):
-    post_notification(client, refund)
+def test_receipt_submitted_after_refund_adds_nothing(
+    client, account, order_id, receipt, refund_notification
+):
+    post_notification(client, refund_notification)
 
     response = post_receipt(client, account, order_id, receipt)
 
@@ -151,43 +167,49 @@ def test_receipt_submitted_after_refund_adds_nothing(client, account, order_id, 
     ],
 )
 def test_reversal_restores_credits_in_any_delivery_order(
-    client, account, apple, credited_receipt, notification_types
+    client, account, apple_authority, credited_receipt, notification_types
 ):
     for notification_type in notification_types:
-        post_notification(client, apple.sign_notification(notification_type, credited_receipt))
+        post_notification(
+            client, apple_authority.sign_notification(notification_type, credited_receipt)
+        )
 
     assert get_ledger(account.id) == [("purchase", 50), ("refund", -50), ("refund_reversal", 50)]
     assert get_order_statuses(client, account) == ["paid"]
 
 
-def test_refund_of_other_transaction_is_ignored(client, account, order_id, apple, credited_receipt):
-    transaction = apple.sign_transaction(order_id, transactionId="7")
+def test_refund_of_other_transaction_is_ignored(
+    client, account, order_id, apple_authority, credited_receipt
+):
+    transaction = apple_authority.sign_transaction(order_id, transactionId="7")
 
-    response = post_notification(client, apple.sign_notification("REFUND", transaction))
+    response = post_notification(client, apple_authority.sign_notification("REFUND", transaction))
 
     assert response.status_code == 204
     assert get_credit_balance(account.id) == 50
 
 
-def test_other_notification_type_is_ignored(client, account, apple, credited_receipt):
-    notification = apple.sign_notification("CONSUMPTION_REQUEST", credited_receipt)
+def test_other_notification_type_is_ignored(client, account, apple_authority, credited_receipt):
+    notification = apple_authority.sign_notification("CONSUMPTION_REQUEST", credited_receipt)
 
     assert post_notification(client, notification).status_code == 204
     assert get_credit_balance(account.id) == 50
 
 
-def test_refund_for_deleted_account_is_accepted(client, account, credited_receipt, refund):
+def test_refund_for_deleted_account_is_accepted(
+    client, account, credited_receipt, refund_notification
+):
     client.delete("/account", headers=build_auth_headers(account))
 
-    assert post_notification(client, refund).status_code == 204
+    assert post_notification(client, refund_notification).status_code == 204
 
 
-def test_sandbox_refund_is_applied(client, settings, account, order_id, apple):
+def test_sandbox_refund_is_applied(client, settings, account, order_id, apple_authority):
     settings.sandbox_account_emails = {account.email}
-    receipt = apple.sign_transaction(order_id, environment="Sandbox")
+    receipt = apple_authority.sign_transaction(order_id, environment="Sandbox")
     post_receipt(client, account, order_id, receipt)
 
-    post_notification(client, apple.sign_notification("REFUND", receipt, "Sandbox"))
+    post_notification(client, apple_authority.sign_notification("REFUND", receipt, "Sandbox"))
 
     assert get_order_statuses(client, account) == ["refunded"]
 

@@ -25,9 +25,9 @@ def start_dev_server(directory, *arguments):
 
 
 @pytest.fixture(scope="module")
-def server(tmp_path_factory):
-    with start_dev_server(tmp_path_factory.mktemp("dev")) as server:
-        yield server
+def dev_server(tmp_path_factory):
+    with start_dev_server(tmp_path_factory.mktemp("dev")) as dev_server:
+        yield dev_server
 
 
 def generate_scripted_sql(question):
@@ -35,37 +35,39 @@ def generate_scripted_sql(question):
     return ScriptedSqlGenerator().generate_sql(request, "hash")
 
 
-def test_demo_login_signs_in_with_printed_code(server):
+def test_demo_login_signs_in_with_printed_code(dev_server):
     email = "demo@rowbeam.test"
-    server.post("/auth/code", json={"email": email})
-    code = server.wait_for_log(rf"Sign-in code for {email}: (\d{{6}})")
+    dev_server.post("/auth/code", json={"email": email})
+    code = dev_server.wait_for_log(rf"Sign-in code for {email}: (\d{{6}})")
 
-    response = server.post("/auth/verify", json={"email": email, "code": code})
+    response = dev_server.post("/auth/verify", json={"email": email, "code": code})
 
     assert response.json()["account"] == {"email": email, "creditBalance": 3}
 
 
-def test_code_route_returns_current_code(server):
+def test_code_route_returns_current_code(dev_server):
     email = "empty@rowbeam.test"
-    server.post("/auth/code", json={"email": email})
-    code = server.get("/dev/sign-in-code", params={"email": email}).json()["code"]
+    dev_server.post("/auth/code", json={"email": email})
+    code = dev_server.get("/dev/sign-in-code", params={"email": email}).json()["code"]
 
-    assert server.post("/auth/verify", json={"email": email, "code": code}).status_code == 200
+    assert dev_server.post("/auth/verify", json={"email": email, "code": code}).status_code == 200
 
 
-def test_account_route_returns_valid_token(server):
+def test_account_route_returns_valid_token(dev_server):
     account = {"email": "new@rowbeam.test", "creditBalance": 7}
-    token = server.post("/dev/accounts", json=account).json()["token"]
+    token = dev_server.post("/dev/accounts", json=account).json()["token"]
 
-    assert server.get("/account", headers={"Authorization": f"Bearer {token}"}).json() == account
+    assert (
+        dev_server.get("/account", headers={"Authorization": f"Bearer {token}"}).json() == account
+    )
 
 
 @pytest.mark.parametrize(
     ("origin", "is_allowed"),
     [("http://localhost:5173", True), ("http://localhost.example.com", False)],
 )
-def test_cors_allows_only_loopback_origins(server, origin, is_allowed):
-    response = server.get("/health", headers={"Origin": origin})
+def test_cors_allows_only_loopback_origins(dev_server, origin, is_allowed):
+    response = dev_server.get("/health", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
 
@@ -73,11 +75,11 @@ def test_cors_allows_only_loopback_origins(server, origin, is_allowed):
 def test_temporary_database_is_dropped_despite_second_signal(database, tmp_path):
     name = f"rowbeam_test_{uuid4().hex}"
     query = "SELECT datname FROM pg_database WHERE datname = %s"
-    with start_dev_server(tmp_path, "--database", name) as server:
-        server.get("/health")
+    with start_dev_server(tmp_path, "--database", name) as dev_server:
+        dev_server.get("/health")
         assert fetch_rows(query, name) == [(name,)]
 
-        server.process.send_signal(signal.SIGINT)  # Leaving the block sends SIGTERM.
+        dev_server.process.send_signal(signal.SIGINT)  # Leaving the block sends SIGTERM.
 
     assert fetch_rows(query, name) == []
 

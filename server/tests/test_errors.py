@@ -1,4 +1,4 @@
-from io import StringIO
+from io import BytesIO, StringIO
 
 import pytest
 from flask.logging import default_handler
@@ -49,11 +49,23 @@ def test_malformed_body_gives_400(client, body):
     assert get_error(response) == (400, "invalid_request")
 
 
-def test_body_over_1_mb_gives_413(client, account):
+def test_question_body_over_1_mb_gives_413(client, account):
     response = post_question(client, account, build_ask_body(question="a" * 1024 * 1024))
 
     assert get_error(response) == (413, "request_too_large")
     assert response.json["message"] == "Body exceeds 1048576 bytes"
+
+
+def test_chunked_body_over_default_limit_gives_413(client):
+    response = client.post(
+        "/events",
+        input_stream=BytesIO(b" " * 200_000),
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert get_error(response) == (413, "request_too_large")
+    assert response.json["message"] == "Body exceeds 131072 bytes"
 
 
 def test_validation_error_omits_value(client):

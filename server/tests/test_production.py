@@ -26,17 +26,17 @@ from tests.support.smtp_server import run_smtp_server
 
 
 @pytest.fixture(scope="module")
-def directory(tmp_path_factory):
+def deployment_directory(tmp_path_factory):
     destination = tmp_path_factory.mktemp("deployment") / "server"
     ignore = shutil.ignore_patterns(".*", "dev", "tests")
     return shutil.copytree(SERVER_DIRECTORY, destination, ignore=ignore)
 
 
 @pytest.fixture(scope="module")
-def external(directory):
-    """Local servers in place of OpenAI, Apple, Google and the mail provider."""
+def external_servers(deployment_directory):
+    """Local stand-ins for OpenAI, Apple, Google and the mail provider."""
     ca = trustme.CA()
-    ca.cert_pem.write_to_path(directory / "ca.pem")
+    ca.cert_pem.write_to_path(deployment_directory / "ca.pem")
     with (
         OpenAiServer() as openai,
         AppleAuthority() as apple,
@@ -47,29 +47,33 @@ def external(directory):
 
 
 @pytest.fixture(scope="module")
-def process_options(database, default_settings, directory, external):
+def process_options(database, default_settings, deployment_directory, external_servers):
     settings_groups = [
         default_settings,
-        OpenAiSettings(openai_api_key="test-key", openai_base_url=external.openai.url),
-        external.inbox.settings,
-        external.apple.create_settings(directory),
-        external.google.create_settings(directory),
+        OpenAiSettings(openai_api_key="test-key", openai_base_url=external_servers.openai.url),
+        external_servers.inbox.settings,
+        external_servers.apple.create_settings(deployment_directory),
+        external_servers.google.create_settings(deployment_directory),
     ]
     environment = {
         name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
         for settings in settings_groups
         for name, value in settings.model_dump(exclude_unset=True).items()
     }
-    environment["SSL_CERT_FILE"] = str(directory / "ca.pem")
-    return {"cwd": directory, "env": os.environ | environment}
+    environment["SSL_CERT_FILE"] = str(deployment_directory / "ca.pem")
+    return {"cwd": deployment_directory, "env": os.environ | environment}
 
 
 @pytest.fixture(scope="module")
-def servers(directory, process_options):
+def servers(deployment_directory, process_options):
     command = [sys.executable, "-m", "gunicorn", "--bind", "127.0.0.1:0", "--workers", "1"]
     with (
-        ServerProcess(command, directory / "first.log", **process_options) as first_server,
-        ServerProcess(command, directory / "second.log", **process_options) as second_server,
+        ServerProcess(
+            command, deployment_directory / "first.log", **process_options
+        ) as first_server,
+        ServerProcess(
+            command, deployment_directory / "second.log", **process_options
+        ) as second_server,
     ):
         yield [first_server, second_server]
 
@@ -88,10 +92,10 @@ def test_migrations_match_models(process_options):
     assert result.returncode == 0, result.stderr
 
 
-def test_code_mailed_by_one_server_works_on_another(server, servers, external):
+def test_code_mailed_by_one_server_works_on_another(server, servers, external_servers):
     email = "ada@example.com"
     server.post("/auth/code", json={"email": email})
-    [code] = re.findall(r"\d{6}", external.inbox.messages[-1].get_content())
+    [code] = re.findall(r"\d{6}", external_servers.inbox.messages[-1].get_content())
 
     response = servers[1].post("/auth/verify", json={"email": email, "code": code})
 
@@ -99,11 +103,13 @@ def test_code_mailed_by_one_server_works_on_another(server, servers, external):
 
 
 @pytest.mark.parametrize("store", ["apple", "google"])
-def test_20_verifications_on_two_servers_credit_once(servers, external, account, order_id, store):
+def test_20_verifications_on_two_servers_credit_once(
+    servers, external_servers, account, order_id, store
+):
     if store == "apple":
-        receipt = external.apple.sign_transaction(order_id)
+        receipt = external_servers.apple.sign_transaction(order_id)
     else:
-        receipt = external.google.add_purchase(order_id)
+        receipt = external_servers.google.add_purchase(order_id)
 
     responses = run_concurrently(
         20, lambda index: post_receipt(servers[index % 2], account, order_id, receipt, store)
@@ -114,7 +120,7 @@ def test_20_verifications_on_two_servers_credit_once(servers, external, account,
 
 
 def test_worker_killed_during_question_charges_nothing(
-    server, external, create_account, monkeypatch
+    server, external_servers, create_account, monkeypatch
 ):
     account = create_account(credit_balance=1)
     worker_pid = int(server.wait_for_log(r"Booting worker with pid: (\d+)"))
@@ -123,7 +129,7 @@ def test_worker_killed_during_question_charges_nothing(
         os.kill(worker_pid, signal.SIGKILL)
         return build_answer_response()
 
-    monkeypatch.setattr(external.openai, "create_response", kill_worker)
+    monkeypatch.setattr(external_servers.openai, "create_response", kill_worker)
     with pytest.raises(requests.ConnectionError):
         post_question(server, account)
     monkeypatch.undo()
@@ -132,10 +138,10 @@ def test_worker_killed_during_question_charges_nothing(
     assert post_question(server, account).json()["sql"] == "SELECT 1"
 
 
-def test_logs_omit_content_and_tokens(server, external, create_account, monkeypatch):
+def test_logs_omit_content_and_tokens(server, external_servers, create_account, monkeypatch):
     account = create_account(credit_balance=1)
     error_response = build_json_response({"error": {"message": "Invalid table customers"}}, 400)
-    monkeypatch.setattr(external.openai, "create_response", lambda: error_response)
+    monkeypatch.setattr(external_servers.openai, "create_response", lambda: error_response)
 
     post_question(server, account)
 

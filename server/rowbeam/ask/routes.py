@@ -1,10 +1,18 @@
 from apiflask import APIBlueprint
+from flask import request
 
 from rowbeam.ask.answers import answer_question
 from rowbeam.ask.schemas import AskRequest, AskResponse
 from rowbeam.auth.sessions import get_current_account, token_auth
 
+MAX_BODY_BYTES = 1024 * 1024
+
 blueprint = APIBlueprint("ask", __name__)
+
+
+@blueprint.before_request
+def set_body_limit() -> None:
+    request.max_content_length = MAX_BODY_BYTES
 
 
 @blueprint.post("/ask")
