@@ -17,7 +17,7 @@ export const QUESTIONS = {
 export const RENAMED_COLUMN_SCRIPT =
   'CREATE TABLE payments (id INT PRIMARY KEY, method TEXT, paid INT); INSERT payments VALUES (1, "card", 12);';
 
-/** Creates 200 tables that sort before `payments`, and `payments`. */
+/** Creates 200 views that sort before `payments`, and `payments`. */
 export const LARGE_SCHEMA_SCRIPT = [
   ...Array.from(
     { length: 200 },

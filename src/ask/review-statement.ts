@@ -4,7 +4,7 @@ import { isSameStatement } from '../sql/is-same-statement';
 import type { SqlOptions } from '../sql/sql-mode';
 
 /** Why a statement that `checkStatement` accepts may not run. */
-export type Restriction = 'readOnlyConnection' | 'uneditedDdl';
+type Restriction = 'readOnlyConnection' | 'uneditedDdl';
 
 export type StatementReview = StatementCheck & {
   restriction?: Restriction;

@@ -95,6 +95,7 @@ export const statement = {
 
     cappedNotice: 'First 500 rows. The query may have more.',
     noRows: 'The query returned no rows.',
+    timeZone: 'Timestamps are in {{timeZone}}.',
     share: 'Share',
     saveAsChart: 'Save as chart',
     untitled: 'Query result',

@@ -109,6 +109,19 @@ describe('a read', () => {
     ]);
   });
 
+  it('names the time zone of TIMESTAMP values', async () => {
+    const { dbDriver } = await renderAsk();
+    dbDriver.onQuery(
+      'FROM orders',
+      buildResult({ paid_at: 'timestamp' }, [['2027-01-08 10:00:00']]),
+    );
+    await askQuestion();
+
+    await pressButton('Run');
+
+    expect(await screen.findByText('Timestamps are in UTC.')).toBeOnTheScreen();
+  });
+
   it('is cancelled on leaving the tab', async () => {
     const { dbDriver } = await renderAsk();
     delayQuery(dbDriver, 'FROM orders');

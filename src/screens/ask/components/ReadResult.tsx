@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { AskEntry } from '../../../ask/ask-entry';
 import { describeRows } from '../../../ask/describe-result';
 import { Button } from '../../../components/Button';
@@ -12,18 +12,32 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import type { QueryResult } from '../../../database/query';
 import { t } from '../../../i18n';
+import { useWorkspaceStore } from '../../../stores/workspace-store';
 import { useLayout } from '../../../theme/use-layout';
 import { SaveAsChartSheet } from '../../dashboards/SaveAsChartSheet';
 import { Note } from './Note';
 
+/** Gives the grid, whose rows are 44 points high, a little under half of the window. */
+const WINDOW_HEIGHT_PER_ROW = 96;
+
 function ResultTable({ result }: { result: QueryResult }): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const timeZone = useWorkspaceStore(state => state.session?.server.timeZone);
+  const hasTimestamps = result.columns.some(({ kind }) => kind === 'timestamp');
+  const fullRowCount = Math.floor(height / fontScale / WINDOW_HEIGHT_PER_ROW);
   return (
     <>
-      <ResultGrid result={result} />
+      <ResultGrid result={result} maxVisibleRowCount={fullRowCount + 0.5} />
       {result.rows.length === 0 && (
         <Text tone="muted" className="p-6 text-center">
           {t('ask.result.noRows')}
         </Text>
+      )}
+      {hasTimestamps && timeZone !== undefined && (
+        <Note
+          text={t('ask.result.timeZone', { timeZone })}
+          className="border-t border-border px-4 py-3"
+        />
       )}
       {result.isCapped && (
         <Note

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
-export interface CancellableRead<Data> {
+interface CancellableRead<Data> {
   query: UseQueryResult<Data>;
   /** The props of `QueryProgress`. After a cancel, `query` has neither data nor an error. */
   progress: { startedAt: number; onCancel: () => void };
