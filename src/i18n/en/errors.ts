@@ -176,6 +176,11 @@ export const errors = {
     message:
       'The query was stopped after 60 seconds. Narrow it with a filter, or add an index.',
   },
+  resultTooLarge: {
+    title: 'Result too large',
+    message:
+      'This result is over 100 MB. Select fewer rows, or leave out large text and binary columns.',
+  },
   writeInRead: {
     title: 'Change blocked',
     message:
