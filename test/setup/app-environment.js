@@ -25,6 +25,8 @@ AppState.currentState = 'active';
 AppState.addEventListener = (type, listener) =>
   DeviceEventEmitter.addListener(`appState.${type}`, listener);
 
+// Testing Library's own cleanup first yields, which lets list and tab timers update outside act().
+afterEach(() => require('@testing-library/react-native').cleanup());
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });
