@@ -1,7 +1,8 @@
 import {
   attemptAsync,
   difference,
-  differenceBy,
+  differenceWith,
+  isEqual,
   sortBy,
   uniq,
 } from 'es-toolkit';
@@ -99,13 +100,12 @@ async function replaceEntries(
   entries: BlockStoreEntry[],
   expectedEntries: BlockStoreEntry[],
 ): Promise<void> {
-  const getKey = ({ key }: BlockStoreEntry): string => key;
-  const staleKeys = differenceBy(entries, expectedEntries, getKey).map(getKey);
-  // Block Store reads an empty list as its default key.
-  if (staleKeys.length > 0) {
-    await blockStore.removeEntries(staleKeys);
+  const staleEntries = differenceWith(entries, expectedEntries, isEqual);
+  const missingEntries = differenceWith(expectedEntries, entries, isEqual);
+  if (staleEntries.length > 0) {
+    await blockStore.removeEntries(staleEntries.map(entry => entry.key));
   }
-  for (const { key, value } of differenceBy(expectedEntries, entries, getKey)) {
+  for (const { key, value } of missingEntries) {
     await blockStore.setEntry(key, value);
   }
 }

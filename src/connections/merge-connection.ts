@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { Connection } from './connection';
 import {
   identifyDatabaseServer,
@@ -22,15 +22,20 @@ const SSH_FIELD_GROUPS: (keyof Connection['ssh'])[][] = [
   ['username', 'authType', 'password', 'privateKey', 'passphrase'],
 ];
 
-function pickEditedFields<Fields extends object>(
+function copyEditedGroups<Fields>(
+  current: Fields,
   original: Fields,
   edited: Fields,
   groups: (keyof Fields)[][],
-): Pick<Fields, keyof Fields> {
+): Fields {
+  const merged = { ...current };
   const editedGroups = groups.filter(group =>
     group.some(field => !isEqual(original[field], edited[field])),
   );
-  return pick(edited, editedGroups.flat());
+  for (const field of editedGroups.flat()) {
+    merged[field] = edited[field];
+  }
+  return merged;
 }
 
 /** Applies the changes from `original` to `edited` on `current`, which another device may have saved meanwhile. */
@@ -40,12 +45,13 @@ export function mergeEdits(
   edited: Connection,
 ): Connection {
   return {
-    ...current,
-    ...pickEditedFields(original, edited, FIELD_GROUPS),
-    ssh: {
-      ...current.ssh,
-      ...pickEditedFields(original.ssh, edited.ssh, SSH_FIELD_GROUPS),
-    },
+    ...copyEditedGroups(current, original, edited, FIELD_GROUPS),
+    ssh: copyEditedGroups(
+      current.ssh,
+      original.ssh,
+      edited.ssh,
+      SSH_FIELD_GROUPS,
+    ),
   };
 }
 

@@ -61,6 +61,7 @@ export const connections = {
     newerMessage: 'It was saved by a later version. Update the app to use it.',
   },
   failure: {
+    message: 'Couldn’t connect to “{{name}}”. {{cause}}',
     edit: 'Edit connection',
     openDashboards: 'Open saved dashboards',
   },
@@ -101,7 +102,7 @@ export const connections = {
     enable: 'Connect through SSH',
     offHint: 'For a database that only a bastion or its own server can reach.',
     onHint:
-      'The SSH server looks up the database host. If both are on one machine, use 127.0.0.1 as the database host.',
+      'The SSH server looks up the database host. For a database on the same machine, that’s 127.0.0.1.',
     host: 'SSH host',
     hostPlaceholder: 'bastion.example.com',
     port: 'SSH port',
@@ -219,7 +220,7 @@ export const connections = {
     again: 'Test again',
     cancel: 'Cancel test',
     section: 'Test result',
-    idle: 'Tap Test to check each step. Nothing is saved or changed.',
+    idle: 'Tap Test to check each step before you save.',
     outdated: 'You’ve changed the settings since this test.',
     duration: '{{durationMs, number}} ms',
     trustedOn: 'Trusted on {{date}}',

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -99,6 +99,16 @@ export function ConnectionEditorScreen({
     }
   }, [save.isSuccess, navigation]);
 
+  const testButton = (
+    <Button
+      variant="secondary"
+      size={isTablet ? 'small' : 'regular'}
+      icon={PlugZap}
+      label={t('connections.test.action')}
+      isDisabled={run?.status === 'running'}
+      onPress={handleTest}
+    />
+  );
   return (
     <FormProvider {...form}>
       <Screen>
@@ -119,14 +129,7 @@ export function ConnectionEditorScreen({
           }
           trailing={
             <>
-              <Button
-                variant="secondary"
-                size="small"
-                icon={isTablet ? PlugZap : undefined}
-                label={t('connections.test.action')}
-                isDisabled={run?.status === 'running'}
-                onPress={handleTest}
-              />
+              {isTablet && testButton}
               <Button
                 size="small"
                 label={t('common.save')}
@@ -162,6 +165,9 @@ export function ConnectionEditorScreen({
             }
           />
         </ScrollView>
+        {!isTablet && (
+          <View className="border-t border-border px-4 py-2">{testButton}</View>
+        )}
         <UnsavedChangesGuard isEnabled={!save.isSuccess} />
       </Screen>
     </FormProvider>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { CONNECTION_COLORS } from '../../../connections/connection';
 import { t } from '../../../i18n';
+import { PALETTES } from '../../../theme/colors';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { CONNECTION_TINTS } from '../connection-colors';
 import { useConnectionForm } from '../hooks/use-connection-form';
@@ -21,7 +22,9 @@ export function ColorRow(): ReactNode {
         className="flex-row py-0.5"
       >
         {CONNECTION_COLORS.map(color => {
-          const backgroundColor = palette[CONNECTION_TINTS[color]];
+          const tint = CONNECTION_TINTS[color];
+          // The light theme darkens its colours for text, which turns orange into brown.
+          const backgroundColor = PALETTES.dark[tint];
           const isSelected = color === field.value;
           return (
             <Pressable
@@ -35,7 +38,7 @@ export function ColorRow(): ReactNode {
               <View
                 className="rounded-full border-2 p-0.5"
                 style={{
-                  borderColor: isSelected ? backgroundColor : palette.card,
+                  borderColor: isSelected ? palette[tint] : palette.card,
                 }}
               >
                 <View

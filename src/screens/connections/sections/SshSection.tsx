@@ -1,9 +1,12 @@
+import Copy from 'lucide-react-native/icons/copy';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { FieldRow } from '../../../components/FieldRow';
+import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { t } from '../../../i18n';
+import { useToastStore } from '../../../stores/toast-store';
 import { CredentialRow } from '../components/CredentialRow';
 import { PrivateKeyRow } from '../components/PrivateKeyRow';
 import { TextRow } from '../components/TextRow';
@@ -12,10 +15,13 @@ import {
   useConnectionForm,
   useEditedConnection,
 } from '../hooks/use-connection-form';
+import { usePublicKey } from '../hooks/use-public-key';
 
 export function SshSection(): ReactNode {
   const { setValue } = useConnectionForm();
   const { ssh } = useEditedConnection();
+  const key = usePublicKey(ssh);
+  const copyText = useToastStore(state => state.copyText);
   const usesKey = ssh.authType === 'key';
   const toggle = (
     <ToggleRow
@@ -84,6 +90,14 @@ export function SshSection(): ReactNode {
           shortLabel={t('connections.editor.password')}
           placeholder={t('connections.editor.required')}
           isSecret
+        />
+      )}
+      {key && (
+        <ListRow
+          icon={Copy}
+          tone="link"
+          title={t('connections.key.copyPublicKey')}
+          onPress={() => copyText(key.publicKey)}
         />
       )}
       {ssh.hostKey && (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListSection } from '../../../components/ListSection';
+import { hasTunnelErrorCode } from '../../../connections/connect-errors';
 import type { Connection } from '../../../connections/connection';
 import {
   describeTestSteps,
@@ -47,6 +48,10 @@ export function TestSection({ run, onTest, onCancel }: Props): ReactNode {
   const edited = useEditedConnection();
   const copyText = useToastStore(state => state.copyText);
   const key = usePublicKey(edited.ssh);
+  const isKeyRejected = hasTunnelErrorCode(
+    run?.error,
+    'sshAuthenticationFailed',
+  );
   const suggestion = run && suggestTlsSetting(run.error, edited);
   const steps = describeTestSteps(
     run ?? { connection: edited, status: 'idle', completedSteps: [] },
@@ -74,7 +79,7 @@ export function TestSection({ run, onTest, onCancel }: Props): ReactNode {
         />
       )}
       <View className="flex-row flex-wrap gap-2">
-        {edited.ssh.enabled && key && (
+        {isKeyRejected && key && (
           <Button
             variant="secondary"
             icon={Copy}

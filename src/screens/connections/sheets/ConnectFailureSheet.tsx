@@ -52,7 +52,10 @@ export function ConnectFailureSheet({
       icon={Unplug}
       tone="danger"
       title={title}
-      message={message}
+      message={t('connections.failure.message', {
+        name: connection.name,
+        cause: message,
+      })}
       cancelLabel={t('common.close')}
       onCancel={onClose}
     >
