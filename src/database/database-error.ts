@@ -20,6 +20,7 @@ export type DatabaseErrorCode =
   | 'writeOutcomeUnknown'
   | 'queryCancelled'
   | 'queryTimeout'
+  | 'resultTooLarge'
   | 'readOnly'
   | 'serverError';
 

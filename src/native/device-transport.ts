@@ -19,7 +19,7 @@ export const deviceTransport: Transport = {
         onConnection(new SocketStream(socket)),
       );
 
-      function close(): void {
+      function closeServer(): void {
         // Android crashes if a server is closed twice, and the library closes it on an error.
         if (server.listening) {
           server.close();
@@ -28,7 +28,7 @@ export const deviceTransport: Transport = {
 
       server.on('error', reject);
       server.listen({ host: LOOPBACK_HOST, port: 0 }, () =>
-        resolve({ port: server.address()!.port, close }),
+        resolve({ port: server.address()!.port, close: closeServer }),
       );
     });
   },

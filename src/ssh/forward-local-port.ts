@@ -55,7 +55,7 @@ export function forwardLocalPort({
 
     const timer = setTimeout(() => {
       const message = `Port forwarding exceeded timeoutMs=${timeoutMs}`;
-      fail(new TunnelError('sshTargetUnreachable', message));
+      abortForwarding(new TunnelError('sshTargetUnreachable', message));
     }, timeoutMs);
 
     function stopListening(): void {
@@ -66,14 +66,14 @@ export function forwardLocalPort({
 
     function releaseResources(): void {
       isReleased = true;
-      closeListeners.delete(fail);
+      closeListeners.delete(abortForwarding);
       stopListening();
       localSocket?.destroy();
       // ssh2 frees a channel only after its buffered data has been read.
       channel?.unpipe().resume().close();
     }
 
-    function fail(error: TunnelError): void {
+    function abortForwarding(error: TunnelError): void {
       releaseResources();
       reject(error);
     }
@@ -102,8 +102,10 @@ export function forwardLocalPort({
       }
     }
 
-    closeListeners.add(fail);
-    openChannelAndPort().catch(error => fail(convertChannelError(error)));
+    closeListeners.add(abortForwarding);
+    openChannelAndPort().catch(error =>
+      abortForwarding(convertChannelError(error)),
+    );
   });
 }
 

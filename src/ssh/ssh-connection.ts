@@ -44,7 +44,7 @@ function classifyError(phase: Phase, error: ClientError): TunnelErrorCode {
     : 'sshConnectionLost';
 }
 
-/** One TCP connection to an SSH server. Every way in which it ends passes through `terminate`. */
+/** One TCP connection to an SSH server. Every way in which it ends passes through `releaseResources`. */
 export class SshConnection {
   private readonly client = new Client();
   private readonly closeListeners = new Set<(error: TunnelError) => void>();
@@ -78,7 +78,10 @@ export class SshConnection {
           this.enterPhase('authentication', { type: 'hostKeyVerified' }),
         )
         .on('change password', () =>
-          this.fail('sshAuthenticationFailed', 'SSH password has expired'),
+          this.failConnection(
+            'sshAuthenticationFailed',
+            'SSH password has expired',
+          ),
         )
         .on('keyboard-interactive', (name, text, _language, prompts, send) => {
           const challenge = {
@@ -93,7 +96,10 @@ export class SshConnection {
         .once('ready', () => {
           clearTimeout(this.connectTimer);
           monitorInactivity(socket, () =>
-            this.fail('sshConnectionLost', 'SSH keepalives were not answered'),
+            this.failConnection(
+              'sshConnectionLost',
+              'SSH keepalives were not answered',
+            ),
           );
           this.enterPhase('ready', { type: 'authenticated' });
           resolve();
@@ -121,7 +127,7 @@ export class SshConnection {
     if (this.phase === 'ready') {
       this.client.end();
     }
-    this.terminate(new TunnelError('sshCancelled', 'Tunnel was closed'));
+    this.releaseResources(new TunnelError('sshCancelled', 'Tunnel was closed'));
   }
 
   private startHandshake(socket: Duplex): void {
@@ -133,14 +139,20 @@ export class SshConnection {
         hostVerifier: (publicKey: Buffer) => this.verifyHostKey(publicKey),
       });
     } catch (error) {
-      this.fail('sshAuthenticationFailed', `Invalid SSH options: ${error}`);
+      this.failConnection(
+        'sshAuthenticationFailed',
+        `Invalid SSH options: ${error}`,
+      );
       return;
     }
     readServerSoftware(socket, serverSoftware => {
       if (serverSoftware) {
         this.onEvent({ type: 'reached', serverSoftware });
       } else {
-        this.fail('sshHandshakeFailed', 'Peer sent no SSH identification');
+        this.failConnection(
+          'sshHandshakeFailed',
+          'Peer sent no SSH identification',
+        );
       }
     });
   }
@@ -151,7 +163,7 @@ export class SshConnection {
     if (hostKey.fingerprint === trustedKey?.fingerprint) {
       return true;
     }
-    this.fail(
+    this.failConnection(
       trustedKey ? 'sshHostKeyChanged' : 'sshHostKeyUnknown',
       `Untrusted SSH host key: algorithm=${hostKey.algorithm}`,
       { hostKey },
@@ -168,13 +180,16 @@ export class SshConnection {
     try {
       const answers = await answerChallenge(challenge);
       if (!answers) {
-        this.fail('sshCancelled', 'SSH challenge was cancelled');
+        this.failConnection('sshCancelled', 'SSH challenge was cancelled');
       } else if (this.phase === 'authentication') {
         this.startConnectTimer();
         sendAnswers(answers);
       }
     } catch (error) {
-      this.fail('sshAuthenticationFailed', `SSH challenge failed: ${error}`);
+      this.failConnection(
+        'sshAuthenticationFailed',
+        `SSH challenge failed: ${error}`,
+      );
     }
   }
 
@@ -182,7 +197,7 @@ export class SshConnection {
     const { connectTimeoutMs } = this.options;
     this.connectTimer = setTimeout(
       () =>
-        this.fail(
+        this.failConnection(
           'sshTimeout',
           `SSH handshake exceeded connectTimeoutMs=${connectTimeoutMs}`,
         ),
@@ -199,21 +214,23 @@ export class SshConnection {
 
   /** Leaves out the error's own message, which can name the host. */
   private handleError(error: ClientError): void {
-    this.fail(
+    this.failConnection(
       classifyError(this.phase, error),
       `SSH connection failed: phase=${this.phase} level=${error.level} code=${error.code}`,
     );
   }
 
-  private fail(...args: ConstructorParameters<typeof TunnelError>): void {
+  private failConnection(
+    ...args: ConstructorParameters<typeof TunnelError>
+  ): void {
     const wasReady = this.phase === 'ready';
-    this.terminate(new TunnelError(...args));
+    this.releaseResources(new TunnelError(...args));
     if (wasReady) {
       this.onEvent({ type: 'lost' });
     }
   }
 
-  private terminate(error: TunnelError): void {
+  private releaseResources(error: TunnelError): void {
     this.phase = 'closed';
     clearTimeout(this.connectTimer);
     this.socket?.destroy();

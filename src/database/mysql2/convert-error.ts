@@ -1,3 +1,4 @@
+import { classifyDialError, type DialFailure } from '../../ssh/transport';
 import { DatabaseError, type DatabaseErrorCode } from '../database-error';
 
 /** An error from mysql2 or its socket. Only an error packet from the server has `sqlMessage`. */
@@ -7,6 +8,14 @@ export interface MysqlError extends Error {
   sqlMessage?: string;
   fatal?: boolean;
 }
+
+export type Phase = 'dial' | 'login' | 'tls' | 'ready' | 'closed';
+
+const DIAL_ERROR_CODES: Record<DialFailure, DatabaseErrorCode> = {
+  hostNotFound: 'hostNotFound',
+  timeout: 'connectTimeout',
+  unreachable: 'unreachable',
+};
 
 const LOGIN_CODES_BY_NUMBER: Record<number, DatabaseErrorCode> = {
   1044: 'accessDenied', // ER_DBACCESS_DENIED_ERROR
@@ -48,7 +57,7 @@ function convertServerError(
   );
 }
 
-export function convertLoginError(error: MysqlError): DatabaseError {
+function convertLoginError(error: MysqlError): DatabaseError {
   if (error.sqlMessage !== undefined) {
     return convertServerError(error, LOGIN_CODES_BY_NUMBER);
   }
@@ -66,4 +75,28 @@ export function convertQueryError(error: MysqlError): DatabaseError {
     error.fatal ? 'connectionLost' : 'serverError',
     `Statement failed: code=${error.code ?? error.name}`,
   );
+}
+
+/** Leaves out the error's own message, which can name the host. */
+export function convertFatalError(
+  phase: Phase,
+  error: MysqlError,
+): DatabaseError {
+  if (error instanceof DatabaseError) {
+    return error;
+  }
+  const message = `Connection failed: phase=${phase} code=${error.code}`;
+  switch (phase) {
+    case 'dial':
+      return new DatabaseError(
+        DIAL_ERROR_CODES[classifyDialError(error)],
+        message,
+      );
+    case 'login':
+      return convertLoginError(error);
+    case 'tls':
+      return new DatabaseError('tlsFailed', message);
+    default:
+      return new DatabaseError('connectionLost', message);
+  }
 }

@@ -45,7 +45,7 @@ export function createMysqlDriver(transport: Transport): DbDriver {
     return entry;
   }
 
-  async function close(handle: string): Promise<void> {
+  async function closeConnection(handle: string): Promise<void> {
     const entry = entries.get(handle);
     entries.delete(handle);
     await entry?.connection.close();
@@ -96,10 +96,10 @@ export function createMysqlDriver(transport: Transport): DbDriver {
           await killQuery(control, entry.lastStatement);
         }
       } finally {
-        await close(handle);
+        await closeConnection(handle);
       }
     },
 
-    close,
+    close: closeConnection,
   };
 }

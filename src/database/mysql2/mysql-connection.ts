@@ -1,11 +1,7 @@
 import mysql, { type Connection } from 'mysql2';
 import type { Duplex } from 'stream';
-import {
-  classifyDialError,
-  type DialFailure,
-  type Transport,
-} from '../../ssh/transport';
-import { DatabaseError, type DatabaseErrorCode } from '../database-error';
+import type { Transport } from '../../ssh/transport';
+import { DatabaseError } from '../database-error';
 import type {
   DriverEvent,
   DriverOptions,
@@ -14,9 +10,10 @@ import type {
 } from '../db-driver';
 import { buildConnectionConfig } from './connection-config';
 import {
-  convertLoginError,
+  convertFatalError,
   convertQueryError,
   type MysqlError,
+  type Phase,
 } from './convert-error';
 import { isGreetingPrefix, parseServerVersion } from './server-greeting';
 import { startVerifiedTls } from './verify-tls';
@@ -24,8 +21,8 @@ import { waitUntilSettled } from './wait-until-settled';
 
 /** How long `close` waits for the peer to close after COM_QUIT. */
 const QUIT_TIMEOUT_MS = 250;
-
-type Phase = 'dial' | 'login' | 'tls' | 'ready' | 'closed';
+/** A larger result, such as 500 rows of BLOBs, can exhaust a phone's memory. */
+const MAX_RESULT_BYTE_COUNT = 100_000_000;
 
 /** The members that replacing mysql2's TLS upgrade needs. Its version is pinned. */
 interface Mysql2Connection extends Connection {
@@ -34,38 +31,12 @@ interface Mysql2Connection extends Connection {
   startTLS(onSecure: () => void): void;
 }
 
-const DIAL_ERROR_CODES: Record<DialFailure, DatabaseErrorCode> = {
-  hostNotFound: 'hostNotFound',
-  timeout: 'connectTimeout',
-  unreachable: 'unreachable',
-};
-
-/** Leaves out the error's own message, which can name the host. */
-function convertFatalError(phase: Phase, error: MysqlError): DatabaseError {
-  if (error instanceof DatabaseError) {
-    return error;
-  }
-  const message = `Connection failed: phase=${phase} code=${error.code}`;
-  switch (phase) {
-    case 'dial':
-      return new DatabaseError(
-        DIAL_ERROR_CODES[classifyDialError(error)],
-        message,
-      );
-    case 'login':
-      return convertLoginError(error);
-    case 'tls':
-      return new DatabaseError('tlsFailed', message);
-    default:
-      return new DatabaseError('connectionLost', message);
-  }
-}
-
-/** The lifecycle of one connection. Every way in which it ends passes through `terminate`. */
+/** The lifecycle of one connection. Every way in which it ends passes through `releaseResources`. */
 export class MysqlConnection {
   /** The reject functions of the pending login and commands. */
   private readonly pendingRejects = new Set<(error: DatabaseError) => void>();
   private phase: Phase = 'dial';
+  private resultByteCount = 0;
   private socket?: Duplex;
   private client?: Mysql2Connection;
   private connectTimer?: ReturnType<typeof setTimeout>;
@@ -91,10 +62,10 @@ export class MysqlConnection {
       this.socket = socket;
       this.connectTimer = setTimeout(() => {
         const message = `Login exceeded connectTimeoutMs=${connectTimeoutMs}`;
-        this.fail(new DatabaseError('connectTimeout', message));
+        this.failConnection(new DatabaseError('connectTimeout', message));
       }, connectTimeoutMs);
 
-      socket.on('error', error => this.fail(error));
+      socket.on('error', error => this.failConnection(error));
       socket.once('connect', () => {
         this.startLogin(socket, options).once('connect', greeting => {
           clearTimeout(this.connectTimer);
@@ -117,13 +88,14 @@ export class MysqlConnection {
         throw new DatabaseError('notConnected', message);
       }
       this.pendingRejects.add(reject);
+      this.resultByteCount = 0;
       command(this.client)
         .finally(() => this.pendingRejects.delete(reject))
         .then(resolve, cause => {
           const error = convertQueryError(cause);
           reject(error);
           if (error.code === 'connectionLost') {
-            this.fail(error);
+            this.failConnection(error);
           }
         });
     });
@@ -146,7 +118,7 @@ export class MysqlConnection {
 
   /** Closes the socket at once, without a `lost` event. */
   destroy(): void {
-    this.terminate(
+    this.releaseResources(
       new DatabaseError(
         this.phase === 'ready' ? 'connectionLost' : 'connectCancelled',
         `Connection was closed in phase=${this.phase}`,
@@ -159,7 +131,7 @@ export class MysqlConnection {
     socket.once('data', chunk => {
       if (!isGreetingPrefix(chunk)) {
         const message = 'Peer sent no MySQL greeting';
-        this.fail(new DatabaseError('protocolMismatch', message));
+        this.failConnection(new DatabaseError('protocolMismatch', message));
       }
     });
     const client = mysql.createConnection({
@@ -167,7 +139,10 @@ export class MysqlConnection {
       stream: socket,
     }) as Mysql2Connection;
     this.client = client;
-    client.on('error', error => this.fail(error));
+    client.on('error', error => this.failConnection(error));
+    client.once('connect', () =>
+      client.stream.on('data', chunk => this.countResultBytes(chunk)),
+    );
 
     const { tls } = options;
     if (tls) {
@@ -175,7 +150,7 @@ export class MysqlConnection {
       client.startTLS = sendCredentials => {
         this.upgradeToTls(client, tls)
           .then(sendCredentials)
-          .catch(error => this.fail(error));
+          .catch(error => this.failConnection(error));
       };
     }
     return client;
@@ -190,9 +165,17 @@ export class MysqlConnection {
     client.stream = await startVerifiedTls(this.transport, socket, options);
     client.stream
       .on('data', chunk => client.packetParser.execute(chunk))
-      .on('error', error => this.fail(error));
+      .on('error', error => this.failConnection(error));
     this.enterPhase('login');
     this.onEvent({ type: 'tlsVerified' });
+  }
+
+  private countResultBytes(chunk: Buffer): void {
+    this.resultByteCount += chunk.length;
+    if (this.resultByteCount > MAX_RESULT_BYTE_COUNT) {
+      const message = `Result exceeded ${MAX_RESULT_BYTE_COUNT} bytes`;
+      this.failConnection(new DatabaseError('resultTooLarge', message));
+    }
   }
 
   private enterPhase(phase: Phase): void {
@@ -201,15 +184,15 @@ export class MysqlConnection {
     }
   }
 
-  private fail(error: MysqlError): void {
+  private failConnection(error: MysqlError): void {
     const wasReady = this.phase === 'ready';
-    this.terminate(convertFatalError(this.phase, error));
+    this.releaseResources(convertFatalError(this.phase, error));
     if (wasReady) {
       this.onEvent({ type: 'lost' });
     }
   }
 
-  private terminate(error: DatabaseError): void {
+  private releaseResources(error: DatabaseError): void {
     this.phase = 'closed';
     clearTimeout(this.connectTimer);
     this.client?.stream.destroy();

@@ -105,6 +105,27 @@ it('reports a database restart and connects again', async () => {
   expect(await readValue('SELECT 1')).toBe('1');
 }, 180_000);
 
+describe('the 100 MB limit', () => {
+  const selectMegabytes = count =>
+    `SELECT REPEAT('x', 1000000) FROM mysql.seq_1_to_${count}`;
+
+  it('ends a larger result', async () => {
+    const { runQuery, events } = await connectDatabase(TEST_SERVERS[0]);
+
+    expect(await captureError(runQuery(selectMegabytes(500)))).toMatchObject({
+      code: 'resultTooLarge',
+    });
+    expect(events).toEqual(['reached', 'lost']);
+  });
+
+  it('applies to each result separately', async () => {
+    const { runQuery } = await connectDatabase(TEST_SERVERS[0]);
+    await runQuery(selectMegabytes(60));
+
+    expect(await captureError(runQuery(selectMegabytes(60)))).toBeNull();
+  });
+});
+
 it('reports a closed port', async () => {
   await expect(
     connectDatabase({ port: await findFreePort() }),
