@@ -1,3 +1,4 @@
+import { MAX_ROW_COUNT } from '../sql/plan-row-limit';
 import { ConnectionPool, type PooledConnection } from './connection-pool';
 import { probeServer, runSessionStatement, type Connector } from './connector';
 import { DatabaseError } from './database-error';
@@ -16,7 +17,6 @@ import {
 import { buildWriteAccessSql, READ_TIME_LIMIT_MS } from './session-settings';
 import { StatementRunner } from './statement-runner';
 
-const MAX_ROW_COUNT = 500;
 /** Covers what the database's own limit misses: a dead link and, on MySQL, statements other than SELECT. */
 const READ_TIMEOUT_MS = READ_TIME_LIMIT_MS + 5_000;
 /** PREPARE waits for nothing but a lock, and the server ends that wait sooner. */

@@ -1,7 +1,7 @@
 import type { Token } from './tokenize-sql';
 import { createWordSet, findClosingIndex, skipWithClause } from './tokens';
 
-const DEFAULT_ROW_LIMIT = 500;
+export const MAX_ROW_COUNT = 500;
 /** Both engines reject queries nested more deeply. The bound keeps the unwrapping linear. */
 const MAX_QUERY_DEPTH = 64;
 const QUERY_KEYWORDS = createWordSet('SELECT TABLE VALUES WITH');
@@ -25,19 +25,19 @@ export function planRowLimit(
   }
   const tokens = getOuterQueryTokens(statementTokens);
   const separator = sql.includes('\n') ? '\n' : ' ';
-  let clause = `LIMIT ${DEFAULT_ROW_LIMIT}`;
+  let clause = `LIMIT ${MAX_ROW_COUNT}`;
   for (const [index, token] of tokens.entries()) {
     switch (token.keyword) {
       case 'LIMIT':
         // MariaDB's LIMIT ROWS EXAMINED has no row count.
         return tokens[index + 1]?.keyword === 'ROWS'
-          ? { offset: token.end, text: ` ${DEFAULT_ROW_LIMIT}` }
+          ? { offset: token.end, text: ` ${MAX_ROW_COUNT}` }
           : undefined;
       case 'FETCH':
         return undefined;
       case 'OFFSET':
         if (/^ROWS?$/.test(tokens[index + 2]?.keyword ?? '')) {
-          clause = `FETCH FIRST ${DEFAULT_ROW_LIMIT} ROWS ONLY`;
+          clause = `FETCH FIRST ${MAX_ROW_COUNT} ROWS ONLY`;
         }
         break;
       case 'PROCEDURE':
