@@ -32,3 +32,8 @@ textarea {
   field-sizing: content;
   resize: none !important;
 }
+
+/* Focusing an input while a sheet slides in would otherwise scroll the sheet's container. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
