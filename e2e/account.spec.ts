@@ -1,7 +1,8 @@
 import {
+  BUY_LABEL,
+  buyPackWithoutCredit,
   completeSignIn,
   createEmail,
-  failRequests,
   fetchSignInCode,
   getCodeField,
   openAccount,
@@ -9,8 +10,6 @@ import {
   startSignedIn,
 } from './support/account';
 import { expect, test } from './support/fixtures';
-
-const BUY_LABEL = 'Buy 50 credits for $2.99';
 
 async function openSignIn(app) {
   await app.launch();
@@ -24,18 +23,6 @@ async function openSignedInAccount(app) {
   await openAccount(app);
   await expect(app.getButton(BUY_LABEL)).toBeVisible();
   return session;
-}
-
-async function buyPackWithoutCredit(app) {
-  const restoreRequests = await failRequests(
-    app,
-    '/orders/verify',
-    503,
-    'store_unavailable',
-  );
-  await app.getButton(BUY_LABEL).click();
-  await expect(app.getText('Your credits are on their way')).toBeVisible();
-  await restoreRequests();
 }
 
 async function fetchStatus(app, token, path = '/account', method = 'GET') {

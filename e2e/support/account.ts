@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { NEXT_OUTCOME_KEY } from '../../dev/fake-billing';
+import { createDevAccount } from '../../dev/flask-server';
+
+export const BUY_LABEL = 'Buy 50 credits for $2.99';
 
 /** Parallel tests share one server, so each needs its own address. */
 export function createEmail() {
@@ -8,15 +11,8 @@ export function createEmail() {
 }
 
 /** Creates an account on the server, or sets its balance. Returns a token. */
-export async function setServerBalance(app, email, creditBalance) {
-  const response = await app.page.request.post(
-    `${app.stack.apiUrl}/dev/accounts`,
-    {
-      data: { email, creditBalance },
-    },
-  );
-  await expect(response).toBeOK();
-  return (await response.json()).token;
+export function setServerBalance(app, email, creditBalance) {
+  return createDevAccount(app.stack.apiUrl, email, creditBalance);
 }
 
 export async function fetchSignInCode(app, email) {
@@ -99,4 +95,17 @@ export async function failRequests(app, path, status, code) {
     route.fulfill({ status, headers, json: { code, message: code } }),
   );
   return () => app.page.unroute(pattern);
+}
+
+/** Pays for a pack while verification fails, which leaves the purchase unfinished. */
+export async function buyPackWithoutCredit(app) {
+  const restoreRequests = await failRequests(
+    app,
+    '/orders/verify',
+    503,
+    'store_unavailable',
+  );
+  await app.getButton(BUY_LABEL).click();
+  await expect(app.getText('Your credits are on their way')).toBeVisible();
+  await restoreRequests();
 }

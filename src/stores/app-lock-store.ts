@@ -1,4 +1,4 @@
-import type { AppStateStatus } from 'react-native';
+import { Platform, type AppStateStatus } from 'react-native';
 import { t } from '../i18n';
 import { defineStore } from './define-store';
 import { getSettingsStore } from './settings-store';
@@ -46,19 +46,21 @@ export const [useAppLockStore] = defineStore<AppLockState>(
         isPromptDue = false;
         set({ isAuthenticating: true });
         const isOwner = await authenticateOwner().catch(() => false);
-        set({ isAuthenticating: false, isLocked: !isOwner });
+        // A prompt is due again if the user left the app before this one closed.
+        set({ isAuthenticating: false, isLocked: !isOwner || isPromptDue });
       },
 
       handleAppStateChange(appState) {
         set({ isAppActive: appState === 'active' });
+        const { isAuthenticating } = get();
         // Android's passcode prompt is another activity, which sends this one to the background.
-        if (get().isAuthenticating) {
+        if (isAuthenticating && Platform.OS === 'android') {
           return;
         }
         if (appState === 'background' && isLockEnabled()) {
           isPromptDue = true;
           set({ isLocked: true });
-        } else if (appState === 'active' && isPromptDue) {
+        } else if (appState === 'active' && isPromptDue && !isAuthenticating) {
           void get().unlockApp();
         }
       },

@@ -105,6 +105,7 @@ it('sends app_opened when the app enters the background', async () => {
   await renderApp({ services: context.services });
 
   await changeAppState('background');
+  await changeAppState('active');
 
   await waitFor(() =>
     expect(context.api.requests[0].body).toEqual({ names: ['app_opened'] }),

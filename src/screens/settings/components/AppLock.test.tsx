@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   createApiServices,
   createSignedInServices,
@@ -8,6 +8,7 @@ import {
   changeAppState,
   pressAndroidBack,
 } from '../../../../test/device-events';
+import { buildConnection } from '../../../../test/fakes/build-connection';
 import { openAccount } from '../../../../test/open-account';
 import { pressButton, renderApp } from '../../../../test/render-app';
 
@@ -32,122 +33,175 @@ async function launchUnlocked() {
   authenticateUser.mockClear();
 }
 
+/** Returns a function that answers the open system prompt. */
+async function launchWithOpenPrompt() {
+  let resolvePrompt;
+  authenticateUser.mockReturnValueOnce(
+    new Promise(resolve => (resolvePrompt = resolve)),
+  );
+  await renderApp({ services });
+  await screen.findByText(LOCKED_TITLE);
+  return isOwner => act(async () => resolvePrompt(isOwner));
+}
+
 beforeEach(async () => {
-  AppState.currentState = 'active';
   // A copy has new stores, so the app reads the settings from storage as it does at launch.
   services = { ...(await createApiServices({ settings })).services };
   ({ authenticateUser } = services.deviceAuthenticator);
 });
 
-it('hides the content at launch until the user authenticates', async () => {
-  await launchLocked();
-  expect(queryContent()).toBeNull();
+describe('app lock', () => {
+  // Activation clears the background disconnect timer, which would keep Jest running.
+  afterEach(() => changeAppState('active'));
 
-  await pressButton('Unlock');
+  it('hides the content at launch until the user authenticates', async () => {
+    await launchLocked();
+    expect(queryContent()).toBeNull();
 
-  expect(await findContent()).toBeVisible();
-});
+    await pressButton('Unlock');
 
-it('locks on return from the background', async () => {
-  await launchUnlocked();
-  authenticateUser.mockResolvedValue(false);
+    expect(await findContent()).toBeVisible();
+  });
 
-  await changeAppState('background');
-  await changeAppState('active');
+  it('locks on return from the background', async () => {
+    await launchUnlocked();
+    authenticateUser.mockResolvedValue(false);
 
-  expect(authenticateUser).toHaveBeenCalledTimes(1);
-  expect(queryContent()).toBeNull();
-});
-
-it('covers the content in the app switcher without prompting afterwards', async () => {
-  await launchUnlocked();
-
-  await changeAppState('inactive');
-  expect(queryContent()).toBeNull();
-  await changeAppState('active');
-
-  expect(queryContent()).toBeVisible();
-  expect(authenticateUser).not.toHaveBeenCalled();
-});
-
-it.each(['inactive', 'background'])(
-  'does not repeat a cancelled prompt that made the app %s',
-  async appState => {
-    let answerPrompt;
-    authenticateUser.mockReturnValue(
-      new Promise(resolve => (answerPrompt = resolve)),
-    );
-    await renderApp({ services });
-    await screen.findByText(LOCKED_TITLE);
-
-    await changeAppState(appState);
-    await act(async () => answerPrompt(false));
+    await changeAppState('background');
     await changeAppState('active');
 
     expect(authenticateUser).toHaveBeenCalledTimes(1);
-  },
-);
+    expect(queryContent()).toBeNull();
+  });
 
-it('keeps typed text while locked', async () => {
-  await openAccount(services);
-  await pressButton('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@');
+  it('covers the content in the app switcher without prompting afterwards', async () => {
+    await launchUnlocked();
 
-  await changeAppState('background');
-  await changeAppState('active');
+    await changeAppState('inactive');
+    expect(queryContent()).toBeNull();
+    await changeAppState('active');
 
-  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('maya@');
-});
+    expect(queryContent()).toBeVisible();
+    expect(authenticateUser).not.toHaveBeenCalled();
+  });
 
-it('keeps a covered sheet open when Android back leaves the app', async () => {
-  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-  await openAccount((await createSignedInServices({ settings })).services);
-  await screen.findByText('$2.99');
-  await pressButton('Delete account');
-  await changeAppState('background');
-  expect(screen.queryByText('Delete your account?')).toBeNull();
+  it('does not repeat a cancelled prompt', async () => {
+    const answerPrompt = await launchWithOpenPrompt();
 
-  await pressAndroidBack();
-  await changeAppState('active');
+    await changeAppState('inactive');
+    await answerPrompt(false);
+    await changeAppState('active');
 
-  expect(exitApp).toHaveBeenCalledTimes(1);
-  expect(await screen.findByText('Delete your account?')).toBeVisible();
-});
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
+  });
 
-it('locks if the settings are unreadable', async () => {
-  await services.keyValueStorage.setItem('settings', '{');
+  it('stays locked on iOS if the user leaves before a successful prompt closes', async () => {
+    const answerPrompt = await launchWithOpenPrompt();
 
-  await launchLocked();
+    await changeAppState('background');
+    await answerPrompt(true);
 
-  expect(queryContent()).toBeNull();
-});
+    expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
+  });
 
-it('opens with a notice after the device passcode was removed', async () => {
-  services.deviceAuthenticator.isAvailable.mockResolvedValue(false);
+  it("unlocks after Android's passcode activity sent the app to the background", async () => {
+    const answerPrompt = await launchWithOpenPrompt();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await changeAppState('background');
+    platform.restore();
 
-  await renderApp({ services });
+    await answerPrompt(true);
+    await changeAppState('active');
 
-  expect(await screen.findByText(/^App lock is paused/)).toBeVisible();
-  expect(await findContent()).toBeVisible();
-});
+    expect(await findContent()).toBeVisible();
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
+  });
 
-it('stays locked if the passcode check fails', async () => {
-  services.deviceAuthenticator.isAvailable.mockRejectedValue(
-    new Error('Keystore is unavailable'),
-  );
+  it("keeps an SSH server's one-time-code prompt while locked", async () => {
+    services.tunnel.challenge = {
+      instructions: '',
+      prompts: [{ text: 'Verification code: ', isSecret: true }],
+    };
+    const ssh = {
+      hostKey: {
+        ...services.tunnel.hostKey,
+        trustedAt: '2027-01-03T09:00:00Z',
+      },
+    };
+    await renderApp({ services, connections: [buildConnection({ ssh })] });
+    await pressButton(/^Open Harbor Coffee/);
+    fireEvent.changeText(
+      await screen.findByLabelText(/^Verification code/),
+      '48',
+    );
 
-  await renderApp({ services });
+    await changeAppState('background');
+    await changeAppState('active');
 
-  expect(
-    await screen.findByRole('button', { name: 'Unlock', disabled: false }),
-  ).toBeVisible();
-});
+    expect(await screen.findByDisplayValue('48')).toBeVisible();
+  });
 
-it('covers nothing while the lock is off', async () => {
-  await services.keyValueStorage.removeItems(['settings']);
-  await launchUnlocked();
+  it('keeps typed text while locked', async () => {
+    await openAccount(services);
+    await pressButton('Sign in');
+    fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@');
 
-  await changeAppState('background');
+    await changeAppState('background');
+    await changeAppState('active');
 
-  expect(queryContent()).toBeVisible();
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('maya@');
+  });
+
+  it('keeps a covered sheet open when Android back leaves the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await openAccount((await createSignedInServices({ settings })).services);
+    await screen.findByText('$2.99');
+    await pressButton('Delete account');
+    await changeAppState('background');
+    expect(screen.queryByText('Delete your account?')).toBeNull();
+
+    await pressAndroidBack();
+    await changeAppState('active');
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+    expect(await screen.findByText('Delete your account?')).toBeVisible();
+  });
+
+  it('locks if the settings are unreadable', async () => {
+    await services.keyValueStorage.setItem('settings', '{');
+
+    await launchLocked();
+
+    expect(queryContent()).toBeNull();
+  });
+
+  it('opens with a notice after the device passcode was removed', async () => {
+    services.deviceAuthenticator.isAvailable.mockResolvedValue(false);
+
+    await renderApp({ services });
+
+    expect(await screen.findByText(/^App lock is paused/)).toBeVisible();
+    expect(await findContent()).toBeVisible();
+  });
+
+  it('stays locked if the passcode check fails', async () => {
+    services.deviceAuthenticator.isAvailable.mockRejectedValue(
+      new Error('Keystore is unavailable'),
+    );
+
+    await renderApp({ services });
+
+    expect(
+      await screen.findByRole('button', { name: 'Unlock', disabled: false }),
+    ).toBeVisible();
+  });
+
+  it('covers nothing while the lock is off', async () => {
+    await services.keyValueStorage.removeItems(['settings']);
+    await launchUnlocked();
+
+    await changeAppState('background');
+
+    expect(queryContent()).toBeVisible();
+  });
 });
