@@ -139,6 +139,14 @@ def test_unusable_response_is_error(sql_generator, openai_server, response):
         generate_sql(sql_generator)
 
 
+def test_closed_connection_is_retried(sql_generator, openai_server):
+    truncated_response = Response(iter(["{"]), headers={"Content-Length": "100"})
+    responses = iter([truncated_response, build_answer_response()])
+    openai_server.create_response = lambda: next(responses)
+
+    assert generate_sql(sql_generator).sql == "SELECT 1"
+
+
 def test_connection_failure_is_error(sql_generator, openai_server):
     openai_server.stop_server()
 

@@ -1,7 +1,7 @@
 import asyncio
 import threading
 
-from openai import APIStatusError, AsyncOpenAI
+from openai import APIConnectionError, APIStatusError, AsyncOpenAI
 from openai.types.responses import ParsedResponse
 
 from rowbeam.ask.prompt import INSTRUCTIONS, build_input
@@ -11,6 +11,8 @@ from rowbeam.settings import OpenAiSettings
 
 DEADLINE_SECONDS = 25
 MAX_OUTPUT_TOKENS = 8000  # Includes reasoning tokens.
+
+ModelResponse = ParsedResponse[SqlAnswer]
 
 
 class OpenAiSqlGenerator:
@@ -34,7 +36,28 @@ class OpenAiSqlGenerator:
         threading.Thread(target=self._loop.run_forever, name="openai", daemon=True).start()
 
     def generate_sql(self, request: AskRequest, account_hash: str) -> SqlAnswer:
-        call = self._responses.parse(
+        call = asyncio.wait_for(
+            self._send_with_retry(request, account_hash), self._deadline_seconds
+        )
+        try:
+            response = asyncio.run_coroutine_threadsafe(call, self._loop).result()
+        except TimeoutError as error:
+            message = f"OpenAI exceeded deadline_seconds={self._deadline_seconds}"
+            raise SqlGenerationTimeoutError(message) from error
+        except APIStatusError as error:
+            raise SqlGenerationError(f"OpenAI returned status {error.status_code}") from error
+        except Exception as error:  # A malformed response raises types outside `OpenAIError`.
+            raise SqlGenerationError(f"OpenAI call raised {type(error).__name__}") from error
+        return _extract_answer(response)
+
+    async def _send_with_retry(self, request: AskRequest, account_hash: str) -> ModelResponse:
+        try:
+            return await self._send_request(request, account_hash)
+        except APIConnectionError:  # The peer can close a pooled connection just as it is reused.
+            return await self._send_request(request, account_hash)
+
+    async def _send_request(self, request: AskRequest, account_hash: str) -> ModelResponse:
+        return await self._responses.parse(
             model=self._settings.openai_model,
             reasoning={"effort": self._settings.openai_reasoning_effort},
             instructions=INSTRUCTIONS,
@@ -46,21 +69,9 @@ class OpenAiSqlGenerator:
             prompt_cache_key=account_hash,
             prompt_cache_options={"mode": "explicit"},
         )
-        try:
-            response = asyncio.run_coroutine_threadsafe(
-                asyncio.wait_for(call, self._deadline_seconds), self._loop
-            ).result()
-        except TimeoutError as error:
-            message = f"OpenAI exceeded deadline_seconds={self._deadline_seconds}"
-            raise SqlGenerationTimeoutError(message) from error
-        except APIStatusError as error:
-            raise SqlGenerationError(f"OpenAI returned status {error.status_code}") from error
-        except Exception as error:  # A malformed response raises types outside `OpenAIError`.
-            raise SqlGenerationError(f"OpenAI call raised {type(error).__name__}") from error
-        return _extract_answer(response)
 
 
-def _extract_answer(response: ParsedResponse[SqlAnswer]) -> SqlAnswer:
+def _extract_answer(response: ModelResponse) -> SqlAnswer:
     if response.status != "completed":
         raise SqlGenerationError(f"OpenAI response has status={response.status}")
     answer = response.output_parsed
@@ -72,7 +83,7 @@ def _extract_answer(response: ParsedResponse[SqlAnswer]) -> SqlAnswer:
     return SqlAnswer(sql=sql or None, explanation=answer.explanation)
 
 
-def _extract_refusal(response: ParsedResponse[SqlAnswer]) -> str:
+def _extract_refusal(response: ModelResponse) -> str:
     for item in response.output:
         if item.type == "message":
             for content in item.content:
