@@ -40,10 +40,9 @@ export function WorkspaceNavigator(): ReactNode {
   if (database === null) {
     return <ChooseDatabaseScreen />;
   }
-  // The key discards open tables and drafts, which must never apply to another database.
+  // `navigationKey` discards open tables and drafts, which must never apply to another database.
   return (
     <Tabs.Navigator
-      key={database}
       initialRouteName="Ask"
       backBehavior="history"
       tabBar={isTablet ? renderSidebar : renderBottomTabs}
@@ -52,10 +51,12 @@ export function WorkspaceNavigator(): ReactNode {
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}
     >
-      <Tabs.Screen name="Tables" component={TablesNavigator} />
-      <Tabs.Screen name="Ask" component={AskScreen} />
-      <Tabs.Screen name="Dashboards" component={DashboardsNavigator} />
-      <Tabs.Screen name="Erd" component={ErdScreen} />
+      <Tabs.Group navigationKey={database}>
+        <Tabs.Screen name="Tables" component={TablesNavigator} />
+        <Tabs.Screen name="Ask" component={AskScreen} />
+        <Tabs.Screen name="Dashboards" component={DashboardsNavigator} />
+        <Tabs.Screen name="Erd" component={ErdScreen} />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }

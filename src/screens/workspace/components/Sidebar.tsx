@@ -40,6 +40,7 @@ export function Sidebar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode {
+  const { database } = useDatabaseScope();
   const tabNames = state.routeNames as TabName[];
   const TabList = TAB_LISTS[tabNames[state.index] as TabName];
   return (
@@ -84,7 +85,7 @@ export function Sidebar({
         })}
       </View>
       <View className="flex-1 px-3">
-        <TabList />
+        <TabList key={database} />
       </View>
       <AccountButton />
     </View>
