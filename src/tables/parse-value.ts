@@ -35,9 +35,7 @@ function parseNumber({ kind, scale }: ColumnType, input: string): string {
   if (!isRepresentable) {
     throw new InvalidValueError('precision');
   }
-  if (kind === 'bit' && !/^\d+$/.test(text)) {
-    throw new InvalidValueError(sign === '-' ? 'negative' : 'integer');
-  }
+
   return text;
 }
 

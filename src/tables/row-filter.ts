@@ -1,4 +1,5 @@
 import type { Column } from '../database/schema';
+import { checkCapacity } from './check-capacity';
 import { parseColumnType, type ColumnKind } from './column-type';
 import { InvalidValueError } from './invalid-value-error';
 import { parseValue } from './parse-value';
@@ -80,7 +81,13 @@ export function parseFilter(
     return { ...filter, text: '' };
   }
   if (operator !== 'contains' && operator !== 'startsWith') {
-    return { ...filter, text: parseValue(parseColumnType(column.type), input) };
+    const type = parseColumnType(column.type);
+    const text = parseValue(type, input);
+    if (type.kind === 'bit') {
+      // The value is bound as UNSIGNED, which would round or wrap any other number.
+      checkCapacity(type, text);
+    }
+    return { ...filter, text };
   }
   if (input === '') {
     throw new InvalidValueError('required');

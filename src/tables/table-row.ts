@@ -50,13 +50,15 @@ export function getPrimaryKey(table: Table, row: TableRow): RowKey {
   );
 }
 
-/** Identifies a row across reloads: by its primary key, or else by `rowIndex`. */
+/** Identifies a row across reloads: by its primary key, or else by `rowIndex` and its values. */
 export function getRowId(
   table: Table,
   row: TableRow,
   rowIndex: number,
 ): string {
   return JSON.stringify(
-    table.primaryKey.length > 0 ? getPrimaryKey(table, row) : rowIndex,
+    table.primaryKey.length > 0
+      ? getPrimaryKey(table, row)
+      : [rowIndex, row.cells],
   );
 }

@@ -132,15 +132,17 @@ export async function updateRow(
   if (!currentRow) {
     throw new TableError('rowMissing', 'UPDATE matched no row');
   }
+  const changedNames = names.filter(
+    name =>
+      !isEqual(
+        getStoredValue(table, row, name),
+        getStoredValue(table, currentRow, name),
+      ),
+  );
+  // None differs if a value was changed and then changed back.
   throw new RowChangedError(
     currentRow,
-    names.filter(
-      name =>
-        !isEqual(
-          getStoredValue(table, row, name),
-          getStoredValue(table, currentRow, name),
-        ),
-    ),
+    changedNames.length > 0 ? changedNames : names,
   );
 }
 

@@ -81,7 +81,7 @@ export function DataGrid({
     <View
       role="table"
       aria-label={label}
-      className={isFillingParent ? 'flex-1' : ''}
+      className={isFillingParent ? 'flex-1' : 'overflow-hidden'}
     >
       <View className="overflow-hidden border-b border-border">
         <Animated.View
@@ -102,8 +102,13 @@ export function DataGrid({
           </View>
         </Animated.View>
       </View>
+      {/* The negative margin hides the last row's border. */}
       <View
-        style={isFillingParent ? { flex: 1 } : { height: fixedHeight }}
+        style={
+          isFillingParent
+            ? { flex: 1 }
+            : { height: fixedHeight, marginBottom: -1 }
+        }
         onLayout={grid.handleLayout}
       >
         <ScrollView

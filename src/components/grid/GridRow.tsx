@@ -27,9 +27,9 @@ export const GridRow = memo(
     <View
       role="row"
       style={{ top: rowIndex * height, height, ...columnWindow.padding }}
-      className={`absolute inset-x-0 flex-row border-border ${
-        rowIndex > 0 ? 'border-t' : ''
-      } ${isSelected ? 'bg-link/10' : 'bg-link/0'}`}
+      className={`absolute inset-x-0 flex-row border-b border-border ${
+        isSelected ? 'bg-link/10' : 'bg-link/0'
+      }`}
     >
       {columnWindow.columns.map(({ column, index, width }) => (
         <GridCell

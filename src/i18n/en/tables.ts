@@ -24,10 +24,9 @@ export const tables = {
     offlineMessage: 'This loads as soon as you’re connected again.',
   },
   readOnly: {
-    connection: 'Read-only: this connection doesn’t allow changes.',
-    view: 'Read-only: this is a view. Edit the tables behind it.',
-    noPrimaryKey:
-      'Read-only: this table has no primary key to tell its rows apart.',
+    connection: 'Read-only: this connection allows no changes',
+    view: 'Read-only: this is a view',
+    noPrimaryKey: 'Read-only: this table has no primary key',
   },
   rows: {
     search: 'Search rows',
@@ -35,7 +34,7 @@ export const tables = {
     share: 'Share page as CSV',
     refresh: 'Refresh rows',
     emptyTitle: 'No rows yet',
-    emptyMessage: '{{table}} is empty.',
+    emptyMessage: 'There’s nothing in {{table}} so far.',
     noMatchesTitle: 'No matching rows',
     noFilterMatches: 'No row in {{table}} matches these filters.',
     noSearchMatches: 'Nothing found for “{{search}}” in {{table}}.',
@@ -133,7 +132,7 @@ export const tables = {
     load: 'Load to edit',
     searchTable: 'Search {{table}}',
     firstRows: 'These are the first {{count}} rows. Search to find others.',
-    invalid: 'Check {{columns}}',
+    invalid: 'Not saved. Check {{columns}}.',
     addFooter:
       'Untouched fields take their defaults. Saving adds the row to the live database.',
     unchanged: 'No changes yet.',
@@ -179,8 +178,8 @@ export const tables = {
       'Too many digits before the point. This column holds {{max}}.',
     precision: 'This column can’t hold that number exactly. Use fewer digits.',
     wholeSeconds: 'This column keeps whole seconds only.',
-    date: 'Write only a date, with the year first: YYYY-MM-DD.',
-    datetime: 'Write the year first, and a 24-hour time: YYYY-MM-DD HH:MM:SS.',
+    date: 'Write only a date, with the year first:\nYYYY-MM-DD',
+    datetime: 'Write the year first, and a 24-hour time:\nYYYY-MM-DD HH:MM:SS',
     calendar: 'That date isn’t in the calendar. The order is year, month, day.',
     timeZone: 'Leave out the time zone. This column doesn’t store one.',
     time: 'Write the time as HH:MM:SS, up to 838:59:59.',

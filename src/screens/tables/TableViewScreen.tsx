@@ -8,7 +8,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { t } from '../../i18n';
@@ -84,10 +84,14 @@ export function TableViewScreen({ navigation, route }: Props): ReactNode {
         />
       );
     }
-    // The rows stay mounted, to keep their filters, page and scroll position.
+    // The rows stay beneath the structure. With `display: none`, iOS would discard their scroll position.
     return (
       <>
-        <View style={{ flex: 1, display: pane === 'rows' ? 'flex' : 'none' }}>
+        <View
+          collapsable={false}
+          aria-hidden={pane !== 'rows'}
+          className="flex-1"
+        >
           <RowsPane
             schema={schema}
             table={table}
@@ -97,7 +101,9 @@ export function TableViewScreen({ navigation, route }: Props): ReactNode {
           />
         </View>
         {pane === 'structure' && (
-          <StructurePane table={table} onOpenTable={openTable} />
+          <View className="absolute inset-0 bg-background">
+            <StructurePane table={table} onOpenTable={openTable} />
+          </View>
         )}
       </>
     );
@@ -116,7 +122,10 @@ export function TableViewScreen({ navigation, route }: Props): ReactNode {
               label: t(`tables.view.${value}`),
             }))}
             value={pane}
-            onChange={setPane}
+            onChange={value => {
+              Keyboard.dismiss();
+              setPane(value);
+            }}
             className="max-w-[55%]"
           />
         )

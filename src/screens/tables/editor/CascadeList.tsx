@@ -20,7 +20,7 @@ export function CascadeList({ schema, change }: Props): ReactNode {
   return (
     <>
       {cascades.length > 0 && (
-        <ListSection label={t('tables.cascades.label')}>
+        <ListSection label={t('tables.cascades.label')} className="pt-2">
           {cascades.map(({ tableName, effect }) => (
             <ListRow
               key={`${effect} ${tableName}`}

@@ -83,7 +83,7 @@ function LookupButton({
 
 /** The shortcuts that suit a field's column. */
 export function FieldAccessories(props: FieldControlProps): ReactNode {
-  const { target, column, text, onChange, onChangeText } = props;
+  const { target, column, value, text, onChange, onChangeText } = props;
   const { kind } = parseColumnType(column.type);
   const foreignKey = findForeignKey(target.page.request.table, column.name);
   return (
@@ -92,7 +92,7 @@ export function FieldAccessories(props: FieldControlProps): ReactNode {
       {isBooleanType(column.type) && (
         <Toggle
           label={t('tables.editor.toggle', { column: column.name })}
-          value={Boolean(Number(text))}
+          value={/[1-9]/.test((value ? text : column.default) ?? '')}
           onChange={isOn => onChangeText(isOn ? '1' : '0')}
         />
       )}

@@ -19,6 +19,14 @@ interface Props {
   children: ReactNode;
 }
 
+/** Omits ENUM and SET members, and an integer's display width, which limits nothing. */
+function abbreviateType(declaration: string): string {
+  const { name, members } = parseColumnType(declaration);
+  return members.length > 0
+    ? name
+    : declaration.replace(/int\((?!1\))\d+\)/, 'int');
+}
+
 /** A column's name and type above its value. */
 export function FieldFrame({
   column,
@@ -28,9 +36,9 @@ export function FieldFrame({
   children,
 }: Props): ReactNode {
   const timeZone = useWorkspaceStore(state => state.session?.server.timeZone);
-  const { name, members } = parseColumnType(column.type);
+
   const typeText = appendTimeZone(
-    members.length > 0 ? name : column.type,
+    abbreviateType(column.type),
     column,
     timeZone,
   );

@@ -43,9 +43,7 @@ export function FieldInput({
         returnKeyType={isMultiline ? 'default' : 'next'}
         submitBehavior={isMultiline ? 'newline' : 'submit'}
         onChangeText={onChangeText}
-        className={`flex-1 ${sizeClass} ${
-          value && !text ? 'italic' : 'not-italic'
-        }`}
+        className={`flex-1 ${sizeClass} ${text ? 'not-italic' : 'italic'}`}
       />
       {foreignKey?.columns.length === 1 && text ? (
         <ParentLabel foreignKey={foreignKey} column={column} input={text} />

@@ -90,11 +90,11 @@ export function MemberPicker({
       >
         <Text
           tone={text ? 'foreground' : 'muted'}
-          className={`flex-1 ${value && !text ? 'italic' : ''}`}
+          className={`flex-1 ${text ? '' : 'italic'}`}
         >
           {label}
         </Text>
-        <View className="-mt-5">
+        <View className={`-mt-5 ${column.nullable ? '' : '-mr-1.5'}`}>
           <Icon icon={ChevronsUpDown} tone="muted" size={16} />
         </View>
       </Pressable>

@@ -1,5 +1,6 @@
 import { attempt } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Text } from '../../../components/Text';
 import type { Column, ForeignKey } from '../../../database/schema';
@@ -16,12 +17,25 @@ interface Props {
   input: string;
 }
 
-function LinkLabel({ link }: { link: RowLink }): ReactNode {
-  return (
-    <Text tone="muted" numberOfLines={1} className="mb-1 max-w-[60%]">
-      {useParentLabel(link)}
-    </Text>
-  );
+/** Lies over the input. A transparent copy of `input` puts the label right after the typed text. */
+function LinkLabel({
+  link,
+  input,
+}: {
+  link: RowLink;
+  input: string;
+}): ReactNode {
+  const label = useParentLabel(link);
+  return label ? (
+    <View className="pointer-events-none absolute inset-x-0 bottom-1 top-0 flex-row items-center gap-1.5">
+      <Text aria-hidden className="opacity-0">
+        {input}
+      </Text>
+      <Text tone="muted" numberOfLines={1} className="shrink">
+        · {label}
+      </Text>
+    </View>
+  ) : null;
 }
 
 /** The name of the row that a typed foreign key references. */
@@ -39,6 +53,7 @@ export function ParentLabel({ foreignKey, column, input }: Props): ReactNode {
   }));
   return (
     <LinkLabel
+      input={input}
       link={{
         database: foreignKey.refDatabase,
         tableName: foreignKey.refTable,

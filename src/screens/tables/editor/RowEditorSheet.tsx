@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ListSection } from '../../../components/ListSection';
@@ -76,6 +77,7 @@ export const RowEditorSheet = defineSheet(
     }
 
     function saveRow(): void {
+      Keyboard.dismiss();
       write.clearError();
       const changes = editor.validateDraft();
       if (changes) {

@@ -120,6 +120,9 @@ export function Pager({
     );
   }
 
+  if (page.visibleRows.length === 0) {
+    return null;
+  }
   const rowRange = page.hasInsertedRow
     ? t('tables.pager.newRow')
     : formatRowRange(page, displayedRowCount);

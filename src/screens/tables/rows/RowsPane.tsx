@@ -73,7 +73,8 @@ export function RowsPane({
   const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
   const [selectedRowId, setSelectedRowId] = useState<string | null>(null);
   const selectedRowIndex = (page?.visibleRows ?? []).findIndex(
-    (row, index) => getRowId(readableTable, row, index) === selectedRowId,
+    (row, index) =>
+      selectedRowId && getRowId(readableTable, row, index) === selectedRowId,
   );
   const selectedRow = page?.visibleRows[selectedRowIndex];
 
@@ -153,7 +154,11 @@ export function RowsPane({
         )}
       </RowsToolbar>
       <View className="flex-1 flex-row">
-        <View className="flex-1 bg-card">
+        <View
+          className={`flex-1 ${
+            page?.visibleRows.length ? 'bg-card' : 'bg-card/0'
+          }`}
+        >
           {page && read.error && (
             <TableErrorBanner
               error={read.error}
@@ -182,7 +187,9 @@ export function RowsPane({
             <SlowQueryCard
               key={read.id}
               onCancel={read.cancel}
-              className="absolute inset-x-4 bottom-[72px]"
+              className={`absolute inset-x-4 ${
+                page ? 'bottom-[72px]' : 'bottom-4'
+              }`}
             />
           )}
           {page && (

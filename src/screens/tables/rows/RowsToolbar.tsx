@@ -63,7 +63,7 @@ export function RowsToolbar({ table, view, children }: Props): ReactNode {
           variant={isWide ? 'text' : 'secondary'}
           size="small"
           icon={ListFilter}
-          isIconOnly={!isTablet}
+          isIconOnly={!isTablet && isSearchable}
           label={t('tables.filter.add')}
           isDisabled={table.columns.length === 0}
           onPress={() => setEditedIndex(filters.length)}

@@ -57,7 +57,7 @@ export function ColumnRow({ table, column }: Props): ReactNode {
           selectable
           className={isWide ? 'flex-[3]' : ''}
         >
-          {column.type}
+          {column.type.replaceAll("','", "', '")}
         </Text>
         <Text
           variant="footnote"
