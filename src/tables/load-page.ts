@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { DatabaseSession } from '../database/database-session';
 import { buildCriteriaConditions } from './filter-conditions';
-import { isSelectDenied, loadReadableTable } from './load-readable-table';
+import { loadReadableTable } from './load-readable-table';
 import {
   FIRST_PAGE,
   getAdjacentPosition,
@@ -11,6 +11,7 @@ import {
   type PageRange,
 } from './page-position';
 import type { QualifiedTable } from './qualified-table';
+import { explainFilterError, isSelectDenied } from './read-errors';
 import { NO_CRITERIA, type RowCriteria } from './row-filter';
 import { buildRowSelection, isLargeColumn } from './row-selection';
 import {
@@ -179,7 +180,7 @@ export async function loadPage(
       ? await loadReadableTable(session, request.table, signal)
       : null;
     if (!table?.columns.length) {
-      throw error;
+      throw explainFilterError(error, request.criteria);
     }
     return readPage(session, { ...request, table }, signal);
   }

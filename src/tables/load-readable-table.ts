@@ -1,17 +1,5 @@
-import { DatabaseError } from '../database/database-error';
 import type { DatabaseSession } from '../database/database-session';
 import type { QualifiedTable } from './qualified-table';
-
-const TABLE_ACCESS_DENIED = 1142;
-const COLUMN_ACCESS_DENIED = 1143;
-
-export function isSelectDenied(error: unknown): boolean {
-  const errorNumber =
-    error instanceof DatabaseError && error.details.errorNumber;
-  return (
-    errorNumber === TABLE_ACCESS_DENIED || errorNumber === COLUMN_ACCESS_DENIED
-  );
-}
 
 /** Removes the columns that the account may write but not read, which the schema also lists. */
 export async function loadReadableTable(

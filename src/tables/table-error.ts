@@ -7,6 +7,7 @@ import { t } from '../i18n';
 type TableErrorCode =
   | 'tableMissing'
   | 'columnMissing'
+  | 'characterUnsupported'
   | 'rowMissing'
   | 'rowChanged'
   | 'valueTooLarge';

@@ -201,6 +201,11 @@ export const tables = {
       message:
         '{{columns}} was dropped or renamed, or your account can’t read it.',
     },
+    characterUnsupported: {
+      title: 'Can’t filter by that text',
+      message:
+        'The filter on {{columns}} has a character, such as an emoji, that the column can’t hold.',
+    },
     rowMissing: {
       title: 'This row is gone',
       message:

@@ -1,4 +1,6 @@
 import { listCascades } from '../../../src/tables/list-cascades';
+import { lookUpRows } from '../../../src/tables/look-up-rows';
+import { findTable } from '../../../src/tables/qualified-table';
 import {
   findCellLink,
   getChildLink,
@@ -10,6 +12,7 @@ import {
   createTables,
   EDGE_CASE_SCRIPT,
   listColumnValues,
+  QUOTED_TABLE_NAME,
 } from './open-tables';
 
 describe.each(TEST_SERVERS)('relationships on $engine', server => {
@@ -85,6 +88,18 @@ describe.each(TEST_SERVERS)('relationships on $engine', server => {
     const link = getChildLink(request.table, rows[1], key);
 
     expect(await readLinkedValues(otherTables, link, 'id')).toEqual(['2']);
+  });
+
+  it('looks up a parent by its numeric key', async () => {
+    const table = findTable(tables.schema, QUOTED_TABLE_NAME);
+
+    const page = await lookUpRows(tables.session, {
+      table,
+      foreignKey: { refColumns: ['key'] },
+      search: '2',
+    });
+
+    expect(listColumnValues(page, 'key')).toEqual(['2']);
   });
 
   it('names a cascade into another database', async () => {
