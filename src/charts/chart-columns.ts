@@ -6,7 +6,7 @@ import type {
 } from '../database/query';
 import { t } from '../i18n';
 import { isDecimalText } from './decimal-text';
-import { parseTime } from './time-values';
+import { formatTimeText, parseTime } from './time-values';
 
 const DATE_KINDS: ResultColumnKind[] = ['date', 'datetime', 'timestamp'];
 
@@ -69,5 +69,8 @@ export function getRowLabel(
     return String(rowIndex + 1);
   }
   const text = column.texts[rowIndex] ?? t('grid.null');
+  if (column.isTemporal && parseTime(text) !== null) {
+    return formatTimeText(text);
+  }
   return text.replace(/\s+/g, ' ').trim() || t('grid.emptyText');
 }

@@ -1,6 +1,10 @@
 import { isNotNil } from 'es-toolkit';
 import type { QueryResult } from '../database/query';
-import { listChartColumns, type ChartColumn } from './chart-columns';
+import {
+  getRowLabel,
+  listChartColumns,
+  type ChartColumn,
+} from './chart-columns';
 import type { ChartSettings } from './chart-settings';
 import { buildPieData, type PieData } from './pie-data';
 import { buildPlotData, type PlotData } from './plot-data';
@@ -20,7 +24,8 @@ export interface EmptyChart {
 
 export interface NumberData {
   type: 'number';
-  columnName: string;
+  /** Says which value this is. Null if the result has no other column. */
+  caption: string | null;
   text: string | null;
 }
 
@@ -31,6 +36,21 @@ export type ChartData =
   | { type: 'table' }
   | InvalidChart
   | EmptyChart;
+
+function buildNumberData(
+  columns: ChartColumn[],
+  yColumn: ChartColumn,
+): NumberData {
+  const labelColumn = columns.find(column => !column.isNumeric);
+  const caption = labelColumn
+    ? `${getRowLabel(labelColumn, 0)} · ${yColumn.name}`
+    : yColumn.name;
+  return {
+    type: 'number',
+    caption: columns.length > 1 ? caption : null,
+    text: yColumn.texts[0] ?? null,
+  };
+}
 
 function buildCheckedPie(
   xColumn: ChartColumn | undefined,
@@ -91,7 +111,7 @@ export function buildChartData(
   }
 
   if (type === 'number') {
-    return { type, columnName: yColumn.name, text: yColumn.texts[0] ?? null };
+    return buildNumberData(columns, yColumn);
   }
   if (type === 'pie') {
     return buildCheckedPie(xColumn, yColumn);

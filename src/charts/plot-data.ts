@@ -1,6 +1,6 @@
 import { range, sortBy, uniqBy } from 'es-toolkit';
 import { getRowLabel, type ChartColumn } from './chart-columns';
-import { formatTimeText, parseTime } from './time-values';
+import { parseTime } from './time-values';
 
 export interface Series {
   name: string;
@@ -51,16 +51,6 @@ function positionRows(
     : sortBy(rows, ['position']);
 }
 
-function getPointLabel(
-  column: ChartColumn | undefined,
-  rowIndex: number,
-): string {
-  const label = getRowLabel(column, rowIndex);
-  return column?.isTemporal && parseTime(label) !== null
-    ? formatTimeText(label)
-    : label;
-}
-
 export function buildPlotData(
   type: PlotData['type'],
   xColumn: ChartColumn | undefined,
@@ -71,7 +61,7 @@ export function buildPlotData(
   const rowIndexes = rows?.map(row => row.rowIndex) ?? range(rowCount);
   return {
     type,
-    labels: rowIndexes.map(rowIndex => getPointLabel(xColumn, rowIndex)),
+    labels: rowIndexes.map(rowIndex => getRowLabel(xColumn, rowIndex)),
     axis: rows && {
       kind: xColumn?.isTemporal ? 'time' : 'number',
       positions: rows.map(row => row.position),

@@ -6,7 +6,7 @@ import type { PlotLayout } from './plot-layout';
 const BAND_FILL_RATIO = 0.72;
 const MAX_BAR_SIZE = 44;
 const BAR_RADIUS = 4;
-const DOT_RADIUS = 2.5;
+const DOT_RADIUS = 3.5;
 
 type Values = Series['values'];
 

@@ -3,9 +3,9 @@ import type { QueryResult } from '../database/query';
 import { listChartColumns, type ChartColumn } from './chart-columns';
 import { hasAxes, type ChartSettings, type ChartType } from './chart-settings';
 
-/** Numbers that identify or group rows instead of measuring them. */
+/** Numbers that identify or group rows instead of measuring them, such as `customer_id` or `YEAR(created_at)`. */
 const DIMENSION_PATTERN =
-  /^(.+_id|id|year|quarter|month|week|weekday|day|hour)( \(\d+\))?$/i;
+  /^(.+_id|id|year|quarter|month|week|weekday|day|hour)( ?\(.*\))?$/i;
 /** A series this many times smaller than the largest would look flat on the shared axis. */
 const MAX_MAGNITUDE_RATIO = 20;
 const MAX_SUGGESTED_SERIES_COUNT = 4;

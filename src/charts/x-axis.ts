@@ -34,43 +34,62 @@ interface Tick {
   caption?: string;
 }
 
-/** Labels are level if all of them fit. Otherwise they are rotated, shortened and thinned out. */
+function spreadLabels(
+  texts: string[],
+  left: number,
+  right: number,
+): Omit<XAxis, 'height'> {
+  const bandSize = (right - left) / texts.length;
+  const labels = texts.map(
+    (text, index): AxisLabel => ({
+      text,
+      x: left + bandSize * (index + 0.5),
+      y: 0,
+      anchor: 'middle',
+    }),
+  );
+  return { bandSize, labels, pointOffsets: labels.map(label => label.x) };
+}
+
+/** Labels stay level unless rotating them shows more of their text. Rotated labels are thinned out to fit. */
 export function layOutCategoryAxis(
   texts: string[],
   { left, right, height, fontSize }: AxisFrame,
 ): XAxis {
   const lineHeight = getLineHeight(fontSize);
-  const bandSize = (right - left) / texts.length;
-  const points = texts.map((text, index) => ({
-    text,
-    x: left + bandSize * (index + 0.5),
-    y: 0,
-  }));
-  const axis = { bandSize, pointOffsets: points.map(point => point.x) };
-  const isLevel = texts.every(
-    text => truncateText(text, bandSize - LABEL_GAP / 2, fontSize) === text,
-  );
-  if (isLevel) {
+  const truncateTexts = (maxWidth: number): string[] =>
+    texts.map(text => truncateText(text, maxWidth, fontSize));
+  const levelWidth = (right - left) / texts.length - LABEL_GAP / 2;
+  const rotatedTexts = truncateTexts(height * MAX_ROTATED_SHARE * Math.SQRT2);
+  const rotatedWidth = estimateMaxWidth(rotatedTexts, fontSize);
+  if (rotatedWidth <= levelWidth) {
     return {
-      ...axis,
-      labels: points.map(point => ({ ...point, anchor: 'middle' })),
+      ...spreadLabels(truncateTexts(levelWidth), left, right),
       height: lineHeight,
     };
   }
 
-  const stride = Math.ceil((fontSize * 1.1 * Math.SQRT2) / bandSize);
-  const labels = points
-    .filter((_, index) => index % stride === 0)
-    .map((point): AxisLabel => {
-      const room = Math.min(height * MAX_ROTATED_SHARE, point.x - fontSize / 2);
-      const text = truncateText(point.text, room * Math.SQRT2, fontSize);
-      return { ...point, text, anchor: 'end', isRotated: true };
-    });
-  const maxWidth = estimateMaxWidth(
-    labels.map(label => label.text),
-    fontSize,
+  // The first label extends to the left of its point and must stay inside the chart.
+  const overhang =
+    estimateMaxWidth(rotatedTexts.slice(0, 1), fontSize) / Math.SQRT2;
+  const axis = spreadLabels(
+    rotatedTexts,
+    Math.max(left, overhang - levelWidth / 2),
+    right,
   );
-  return { ...axis, labels, height: maxWidth / Math.SQRT2 + lineHeight };
+  const stride = Math.ceil((lineHeight * Math.SQRT2) / axis.bandSize);
+  return {
+    ...axis,
+    labels: axis.labels
+      .filter((_, index) => index % stride === 0)
+      .map(label => ({
+        ...label,
+        text: truncateText(label.text, label.x * Math.SQRT2, fontSize),
+        anchor: 'end',
+        isRotated: true,
+      })),
+    height: rotatedWidth / Math.SQRT2 + lineHeight,
+  };
 }
 
 function labelTicks(kind: ContinuousAxis['kind'], positions: number[]): Tick[] {
@@ -87,7 +106,7 @@ function labelTicks(kind: ContinuousAxis['kind'], positions: number[]): Tick[] {
     );
 }
 
-/** Returns sets of tick positions, densest first. None is finer than the data. */
+/** Returns sets of tick positions, in order of preference. None is finer than the data. */
 function listTickCandidates({ kind, positions }: ContinuousAxis): number[][] {
   const first = Math.min(...positions);
   const last = Math.max(...positions);
@@ -101,11 +120,13 @@ function listTickCandidates({ kind, positions }: ContinuousAxis): number[][] {
       : ticks(first, last, count).filter(
           tick => hasFractions || Number.isInteger(tick),
         );
+  const roundSets = range(MAX_TICK_COUNT, 1, -1).map(listRoundPositions);
+  const halvedSets = roundSets.map(set =>
+    set.filter((_, index) => index % 2 === 0),
+  );
   return [
     uniq(positions),
-    ...range(MAX_TICK_COUNT, 1, -1)
-      .map(listRoundPositions)
-      .filter(candidate => candidate.length > 1),
+    ...[...roundSets, ...halvedSets].filter(set => set.length > 2),
     [first, last],
     [first],
   ];

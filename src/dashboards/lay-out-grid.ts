@@ -22,15 +22,22 @@ function getSpan(widget: Widget): number {
 }
 
 /** Numbers are much shorter than the other types, so they share rows only with each other. */
+function canShareRow(widgets: Widget[], columnCount: number): boolean {
+  const numberCount = widgets.filter(
+    ({ chartType }) => chartType === 'number',
+  ).length;
+  if (numberCount > 0 && numberCount < widgets.length) {
+    return false;
+  }
+  // Two wide charts take half of three columns each.
+  return widgets.length < columnCount || sumBy(widgets, getSpan) <= columnCount;
+}
+
 function splitIntoRows(widgets: Widget[], columnCount: number): Widget[][] {
-  const isNumber = ({ chartType }: Widget): boolean => chartType === 'number';
   const rows: Widget[][] = [];
   for (const widget of widgets) {
     const row = rows.at(-1);
-    if (
-      row?.some(isNumber) === isNumber(widget) &&
-      sumBy([...row, widget], getSpan) <= columnCount
-    ) {
+    if (row && canShareRow([...row, widget], columnCount)) {
       row.push(widget);
     } else {
       rows.push([widget]);

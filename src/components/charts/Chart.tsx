@@ -40,9 +40,7 @@ export function Chart({ result, settings, fixAction }: Props): ReactNode {
       case 'pie':
         return <PieChart data={data} />;
       case 'number':
-        return (
-          <NumberChart data={data} hasColumnName={result.columns.length > 1} />
-        );
+        return <NumberChart data={data} />;
       case 'table':
         return <ResultGrid result={result} maxVisibleRowCount={4.5} />;
       case 'empty':
@@ -75,7 +73,7 @@ export function Chart({ result, settings, fixAction }: Props): ReactNode {
         <Text
           variant="caption"
           tone={result.isCapped ? 'warning' : 'muted'}
-          className={isTable ? 'px-4 py-2' : 'pt-2'}
+          className={isTable ? 'border-t border-border px-4 py-2' : 'pt-2'}
         >
           {notes.join(' ')}
         </Text>

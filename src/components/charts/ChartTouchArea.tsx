@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 const PAN_THRESHOLD = 8;
+const LONG_PRESS_MS = 400;
 
 interface Props {
   /** The chart's summary, for screen readers. */
@@ -19,8 +20,8 @@ interface Props {
 }
 
 /**
- * Fills its parent. A tap selects or deselects, and a horizontal drag moves the selection.
- * A vertical drag fails both gestures, so the enclosing view scrolls.
+ * Fills its parent. A tap selects or deselects, and a horizontal drag or long press moves the selection.
+ * A vertical drag fails every gesture, so the enclosing view scrolls.
  */
 export function ChartTouchArea({
   label,
@@ -29,11 +30,18 @@ export function ChartTouchArea({
   children,
 }: Props): ReactNode {
   const gesture = useMemo(() => {
+    const selectTouched = ({ x, y }: { x: number; y: number }): void =>
+      onSelect(findIndex(x, y));
     const pan = Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
       .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
-      .onUpdate(({ x, y }) => onSelect(findIndex(x, y)));
+      .onUpdate(selectTouched);
+    const longPress = Gesture.Pan()
+      .runOnJS(true)
+      .activateAfterLongPress(LONG_PRESS_MS)
+      .onStart(selectTouched)
+      .onUpdate(selectTouched);
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(PAN_THRESHOLD)
@@ -41,7 +49,7 @@ export function ChartTouchArea({
         const index = findIndex(x, y);
         onSelect(current => (current === index ? null : index));
       });
-    return Gesture.Race(pan, tap);
+    return Gesture.Race(pan, longPress, tap);
   }, [findIndex, onSelect]);
 
   return (
@@ -53,7 +61,9 @@ export function ChartTouchArea({
         collapsable={false}
         style={StyleSheet.absoluteFill}
       >
-        {children}
+        <View aria-hidden className="pointer-events-none">
+          {children}
+        </View>
       </View>
     </GestureDetector>
   );

@@ -12,11 +12,10 @@ const MAX_FONT_SIZE = 32;
 
 interface Props {
   data: NumberData;
-  hasColumnName: boolean;
 }
 
 /** Shows every digit: a long number shrinks, and then wraps. */
-export function NumberChart({ data, hasColumnName }: Props): ReactNode {
+export function NumberChart({ data }: Props): ReactNode {
   const [{ width }, handleLayout] = useMeasuredSize();
   const { fontScale } = useWindowDimensions();
   const text = formatExactValue(data.text);
@@ -36,9 +35,9 @@ export function NumberChart({ data, hasColumnName }: Props): ReactNode {
       >
         {text}
       </Text>
-      {hasColumnName && (
-        <Text variant="footnote" tone="muted" numberOfLines={1}>
-          {data.columnName}
+      {data.caption !== null && (
+        <Text variant="footnote" tone="muted" numberOfLines={2}>
+          {data.caption}
         </Text>
       )}
     </View>

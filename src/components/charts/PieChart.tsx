@@ -46,9 +46,8 @@ export function PieChart({ data }: Props): ReactNode {
     .innerRadius(radius * HOLE_RATIO)
     .outerRadius(radius);
   const selectedArc = sliceIndex === null ? undefined : arcs[sliceIndex];
-  const [anchorX, anchorY] = selectedArc
-    ? buildArc.centroid(selectedArc)
-    : [0, 0];
+  // The tooltip covers the half of the pie that the selected slice is not in.
+  const isUpperSlice = selectedArc && buildArc.centroid(selectedArc)[1] < 0;
   const findIndex = useCallback(
     (x: number, y: number) =>
       findSliceIndex(data.slices, x - centerX, y - radius),
@@ -89,7 +88,7 @@ export function PieChart({ data }: Props): ReactNode {
             values={[
               { name: selectedArc.data.label, text: selectedArc.data.text },
             ]}
-            anchor={{ x: centerX + anchorX, y: radius + anchorY }}
+            anchor={{ x: centerX, y: isUpperSlice ? radius * 2 : 0 }}
             chartWidth={pieWidth}
           />
         )}

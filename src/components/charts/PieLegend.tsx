@@ -5,12 +5,13 @@ import { estimateMaxWidth } from '../../charts/text-width';
 import { Text } from '../Text';
 import { SeriesDot } from './SeriesDot';
 
+/** One point below the labels' size, because the estimate errs on the wide side. */
 const FONT_SIZE = 12;
 const COLUMN_GAP = 12;
 /** The dot, the percentage and the gaps around the label. */
 const ITEM_DECORATION_WIDTH = 46;
-/** More slices than this take two columns even if that shortens their labels. */
-const MAX_SINGLE_COLUMN_COUNT = 7;
+/** Beside the pie, this many slices fit in one column. */
+const MAX_SINGLE_COLUMN_COUNT = 8;
 
 interface Props {
   slices: Slice[];
@@ -25,11 +26,8 @@ export function PieLegend({ slices, width, isBesidePie }: Props): ReactNode {
   const labelRoom = halfWidth / fontScale - ITEM_DECORATION_WIDTH;
   const labels = slices.map(slice => slice.label);
   const hasTwoColumns =
-    slices.length > MAX_SINGLE_COLUMN_COUNT
-      ? labelRoom > ITEM_DECORATION_WIDTH
-      : !isBesidePie &&
-        slices.length > 1 &&
-        estimateMaxWidth(labels, FONT_SIZE) <= labelRoom;
+    slices.length > (isBesidePie ? MAX_SINGLE_COLUMN_COUNT : 1) &&
+    estimateMaxWidth(labels, FONT_SIZE) <= labelRoom;
   return (
     <View
       aria-hidden

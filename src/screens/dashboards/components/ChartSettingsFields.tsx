@@ -83,7 +83,9 @@ export function ChartSettingsFields({
         <FieldRow label={t('dashboards.editor.yColumns')}>
           <ColumnChips
             label={t('dashboards.editor.yColumns')}
-            names={names}
+            names={names.filter(
+              name => name !== xColumn || yColumns.includes(name),
+            )}
             selectedNames={intersection(yColumns, names)}
             onChange={selectedNames => onChange({ yColumns: selectedNames })}
           />

@@ -69,12 +69,11 @@ export function DraggableCell({
       }
       style={{ width, zIndex: isDragged ? 1 : 0 }}
     >
-      <Animated.View
-        style={[{ flexGrow: 1, opacity: isDragged ? 0.92 : 1 }, dragStyle]}
-      >
+      <Animated.View style={[{ flexGrow: 1 }, dragStyle]}>
         {children(gesture)}
         {(isDragged || isTarget) && (
           <View
+            testID="drag-outline"
             className={`pointer-events-none absolute inset-0 rounded-card border-2 border-link ${
               isTarget ? 'border-dashed bg-link/10' : ''
             }`}

@@ -55,7 +55,7 @@ export function WidgetBody({
       return <NoSessionMessage />;
     }
     if (!error) {
-      return <Skeleton lineCount={isNumber ? 1 : 5} className="pt-4" />;
+      return <Skeleton lineCount={isNumber ? 1 : 4} className="pt-4" />;
     }
     return (
       <ChartMessage
@@ -69,20 +69,17 @@ export function WidgetBody({
     );
   }
 
+  const hasChart = data !== undefined && !error;
+  // A chart's height is reserved, so the grid does not shift when its result arrives.
+  const heightClass = hasChart || isNumber ? '' : 'min-h-[232px]';
   return (
-    <>
-      {data && !error ? (
+    <View className={`grow ${heightClass}`}>
+      {hasChart ? (
         <Chart result={data} settings={widget} fixAction={editAction} />
       ) : (
-        <View
-          className={`grow px-4 pb-4 ${
-            isNumber ? 'min-h-[58px]' : 'min-h-[232px]'
-          }`}
-        >
-          {renderState()}
-        </View>
+        <View className="grow px-4 pb-3">{renderState()}</View>
       )}
       {isFetching && <DelayedProgress key={widget.sql} onCancel={onCancel} />}
-    </>
+    </View>
   );
 }

@@ -35,7 +35,11 @@ export function useWidgetPreview({
       controller.current = new AbortController();
       return runWidgetSql(session, statement, controller.current.signal);
     },
-    onSuccess: onResult,
+    onSuccess(result, statement) {
+      if (statement === sql) {
+        onResult(result);
+      }
+    },
   });
   useEffect(() => () => controller.current?.abort(), []);
 
