@@ -1,3 +1,4 @@
+import { expect, QUESTIONS, test } from '../support/ask-page';
 import {
   dragWidget,
   getCenter,
@@ -12,7 +13,6 @@ import {
   FAILING_DASHBOARD,
   SALES_DASHBOARD,
 } from '../support/dashboards-samples';
-import { expect, test } from '../support/fixtures';
 
 async function waitForWidgets(app) {
   await expect(app.getText('Updated just now')).toBeVisible();
@@ -119,4 +119,13 @@ test('chart edge cases', async ({ app, captureScreen }) => {
     }
     await captureScreen(`dashboards-chart-${name}`);
   }
+});
+
+test('Save as chart', async ({ app, ask, captureScreen }) => {
+  await ask.openSignedIn();
+  await ask.askQuestion(QUESTIONS.topCustomers);
+  await ask.pressRun();
+  await app.getButton('Save as chart').click();
+  await expect(app.getButton('Save')).toBeInViewport();
+  await captureScreen('dashboards-save-as-chart');
 });

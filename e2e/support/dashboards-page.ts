@@ -56,3 +56,20 @@ export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/** Sends touch events through the DevTools protocol, because Playwright's touchscreen can only tap. */
+export async function swipeFrom(app, start, distance) {
+  const session = await app.page.context().newCDPSession(app.page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [start]);
+  for (let step = 1; step <= 10; step++) {
+    await sendTouch('touchMove', [
+      {
+        x: start.x + (distance.x * step) / 10,
+        y: start.y + (distance.y * step) / 10,
+      },
+    ]);
+  }
+  await sendTouch('touchEnd', []);
+}
