@@ -6,9 +6,13 @@ import type {
 } from '../database/query';
 import { t } from '../i18n';
 import { isDecimalText } from './decimal-text';
+import { truncateText } from './text-width';
 import { formatTimeText, parseTime } from './time-values';
 
 const DATE_KINDS: ResultColumnKind[] = ['date', 'datetime', 'timestamp'];
+
+/** About 200 characters, so a large TEXT value does not slow the layout or the summary. */
+const MAX_LABEL_WIDTH_EM = 120;
 
 export interface ChartColumn {
   /** Unique within the result: a second "total" is "total (2)". */
@@ -72,5 +76,8 @@ export function getRowLabel(
   if (column.isTemporal && parseTime(text) !== null) {
     return formatTimeText(text);
   }
-  return text.replace(/\s+/g, ' ').trim() || t('grid.emptyText');
+  return (
+    truncateText(text, MAX_LABEL_WIDTH_EM, 1).replace(/\s+/g, ' ').trim() ||
+    t('grid.emptyText')
+  );
 }

@@ -101,6 +101,12 @@ describe('bar and line', () => {
     expect(buildChart('bar', [[value, '1']]).labels).toEqual([expected]);
   });
 
+  it('shortens a very long category', () => {
+    expect(buildChart('bar', [['a'.repeat(65_000), '1']]).labels[0]).toMatch(
+      /^a{150,200}…$/,
+    );
+  });
+
   it('sorts dates together with their values', () => {
     const chart = buildChart(
       'line',

@@ -4,9 +4,9 @@ export function isDecimalText(text: string): boolean {
   return DECIMAL_PATTERN.test(text) && Number.isFinite(Number(text));
 }
 
-/** Adds thousands separators and keeps every digit: "88140.250" gives "88,140.250". */
+/** Adds thousands separators and keeps every digit except ZEROFILL padding: "88140.250" gives "88,140.250". */
 export function formatDecimalText(text: string): string {
-  return text.replace(/\d+/, integer =>
+  return text.replace(/0*(\d+)/, (_, integer: string) =>
     integer.replace(/\B(?=(\d{3})+$)/g, ','),
   );
 }

@@ -8,9 +8,17 @@ import {
   type PlotLayout,
   type PlotSize,
 } from './plot-layout';
-import { estimateMaxWidth, truncateText } from './text-width';
+import {
+  estimateMaxWidth,
+  estimateTextWidth,
+  truncateText,
+} from './text-width';
 import { formatCompactNumber, listValueTicks } from './value-ticks';
-import { layOutCategoryAxis, layOutContinuousAxis } from './x-axis';
+import {
+  getMaxLabelWidth,
+  layOutCategoryAxis,
+  layOutContinuousAxis,
+} from './x-axis';
 
 /** The share of the chart's width that the labels of horizontal bars may take. */
 const MAX_LABEL_SHARE = 0.42;
@@ -111,10 +119,13 @@ function layOutHorizontally(data: PlotData, size: PlotSize): PlotLayout {
   };
 }
 
-/** Bars turn horizontal if that avoids rotated labels and leaves room for every bar. */
+/** Bars turn horizontal if their labels do not fit side by side and there is room for every bar. */
 export function layOutPlot(data: PlotData, size: PlotSize): PlotLayout {
   const vertical = layOutVertically(data, size);
-  if (data.type === 'line' || !vertical.labels.some(label => label.isRotated)) {
+  const isTooWide = (label: string): boolean =>
+    estimateTextWidth(label, size.fontSize) >
+    getMaxLabelWidth(vertical.bandSize);
+  if (data.type === 'line' || data.axis || !data.labels.some(isTooWide)) {
     return vertical;
   }
   const horizontal = layOutHorizontally(data, size);

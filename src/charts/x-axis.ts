@@ -34,6 +34,10 @@ interface Tick {
   caption?: string;
 }
 
+export function getMaxLabelWidth(bandSize: number): number {
+  return bandSize - LABEL_GAP / 2;
+}
+
 function spreadLabels(
   texts: string[],
   left: number,
@@ -59,7 +63,7 @@ export function layOutCategoryAxis(
   const lineHeight = getLineHeight(fontSize);
   const truncateTexts = (maxWidth: number): string[] =>
     texts.map(text => truncateText(text, maxWidth, fontSize));
-  const levelWidth = (right - left) / texts.length - LABEL_GAP / 2;
+  const levelWidth = getMaxLabelWidth((right - left) / texts.length);
   const rotatedTexts = truncateTexts(height * MAX_ROTATED_SHARE * Math.SQRT2);
   const rotatedWidth = estimateMaxWidth(rotatedTexts, fontSize);
   if (rotatedWidth <= levelWidth) {

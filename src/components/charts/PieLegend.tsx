@@ -23,11 +23,11 @@ interface Props {
 export function PieLegend({ slices, width, isBesidePie }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const halfWidth = Math.floor((width - COLUMN_GAP) / 2);
-  const labelRoom = halfWidth / fontScale - ITEM_DECORATION_WIDTH;
+  const maxLabelWidth = halfWidth / fontScale - ITEM_DECORATION_WIDTH;
   const labels = slices.map(slice => slice.label);
   const hasTwoColumns =
     slices.length > (isBesidePie ? MAX_SINGLE_COLUMN_COUNT : 1) &&
-    estimateMaxWidth(labels, FONT_SIZE) <= labelRoom;
+    estimateMaxWidth(labels, FONT_SIZE) <= maxLabelWidth;
   return (
     <View
       aria-hidden

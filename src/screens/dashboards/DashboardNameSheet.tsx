@@ -26,7 +26,7 @@ export const DashboardNameSheet = defineSheet(
     const { createId } = useServices();
     const [dashboardId] = useState(dashboard?.id ?? createId);
     const { data: dashboards = [] } = useDashboards();
-    const save = useSaveChange();
+    const save = useSaveChange('inline');
     const otherDashboards = dashboards.filter(({ id }) => id !== dashboardId);
     const { control, formState, handleSubmit } = useForm({
       defaultValues: { name: dashboard?.name ?? '' },
@@ -59,10 +59,10 @@ export const DashboardNameSheet = defineSheet(
           isBusy: save.isPending,
           onPress: submitForm,
         }}
+        notice={save.isError && <SaveFailedBanner />}
         hasUnsavedChanges={formState.isDirty}
         onClose={onClose}
       >
-        {save.isError && <SaveFailedBanner />}
         <ListSection>
           <FormTextRow
             control={control}

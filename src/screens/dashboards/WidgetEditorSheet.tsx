@@ -45,7 +45,7 @@ function WidgetEditor({
   const { createId } = useServices();
   const [newWidgetId] = useState(createId);
   const [newDashboardId] = useState(createId);
-  const save = useSaveChange();
+  const save = useSaveChange('inline');
   const trackEvent = useTrackEvent();
   const showToast = useToastStore(state => state.showToast);
 
@@ -107,10 +107,10 @@ function WidgetEditor({
         isBusy: save.isPending,
         onPress: form.submitForm,
       }}
+      notice={save.isError && <SaveFailedBanner />}
       hasUnsavedChanges={form.isDirty}
       onClose={onClose}
     >
-      {save.isError && <SaveFailedBanner />}
       <ListSection>
         <FormTextRow
           control={control}

@@ -12,6 +12,8 @@ import {
   SCOPE,
 } from './render-dashboards';
 
+jest.useFakeTimers();
+
 const DASHBOARDS = [buildDashboard('Sales'), buildDashboard('Stock')];
 
 it('opens a new dashboard on a phone', async () => {

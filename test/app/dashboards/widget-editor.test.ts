@@ -10,6 +10,8 @@ import {
   saveWidget,
 } from './render-dashboards';
 
+jest.useFakeTimers();
+
 const SQL = 'SELECT month, total FROM sales';
 const MONTHLY_TOTALS = buildResult({ month: 'text', total: 'number' }, [
   ['2026-01', '5'],

@@ -9,6 +9,8 @@ import {
   renderDashboards,
 } from './render-dashboards';
 
+jest.useFakeTimers();
+
 const ORDERS = buildWidget('Orders', 'number', 'SELECT COUNT(*) FROM orders');
 const CUSTOMERS = buildWidget(
   'Customers',
@@ -117,8 +119,8 @@ it('offers to cancel a query that times out', async () => {
   });
   await screen.findByText('Cancel query');
 
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
-  await screen.findByText('Query timed out').finally(() => clock.mockRestore());
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await screen.findByText('Query timed out');
   await pressButton('Cancel query');
 
   await screen.findByText('Query cancelled');
@@ -160,9 +162,10 @@ it('runs again on returning to the tab', async () => {
 });
 
 it('runs again after a reconnect', async () => {
-  const { dbDriver } = await renderLoadedWidget(buildCount('42'));
+  const { networkStatus } = await renderLoadedWidget(buildCount('42'));
 
-  await act(async () => dbDriver.dropConnections());
+  await act(async () => networkStatus.setOnline(false));
+  await act(async () => networkStatus.setOnline(true));
 
   expect(await screen.findByText('42')).toBeOnTheScreen();
 });

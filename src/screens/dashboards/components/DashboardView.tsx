@@ -48,7 +48,7 @@ export function DashboardView({ dashboard, onBack }: Props): ReactNode {
   const currentTime = useCurrentTime(MINUTE_MS / 2);
   const { updatedAt, getQuery, cancelQuery, refreshWidgets } =
     useWidgetQueries(dashboard);
-  const save = useSaveChange();
+  const save = useSaveChange('toast');
   const [isAddingWidget, setIsAddingWidget] = useState(false);
   const hasWidgets = dashboard.widgets.length > 0;
 

@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function DeleteSheet({ name, change, onClose }: Props): ReactNode {
-  const save = useSaveChange();
+  const save = useSaveChange('toast');
   return (
     <ConfirmSheet
       icon={Trash2}

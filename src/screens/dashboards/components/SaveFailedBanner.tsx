@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { t } from '../../../i18n';
 
-/** For forms, where the keyboard can cover the toast. */
 export function SaveFailedBanner(): ReactNode {
   return (
     <Banner

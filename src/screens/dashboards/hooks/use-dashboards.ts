@@ -28,12 +28,13 @@ export function useDashboards(): UseQueryResult<Dashboard[]> {
   });
 }
 
-/** Stores a change, then shows it in `useDashboards`. A failure changes nothing and shows a toast. */
-export function useSaveChange(): UseMutationResult<
-  Dashboard[],
-  Error,
-  DashboardChange
-> {
+/**
+ * Stores a change, then shows it in `useDashboards`. A failure changes nothing.
+ * If `errorDisplay` is inline, the caller shows the failure.
+ */
+export function useSaveChange(
+  errorDisplay: 'toast' | 'inline',
+): UseMutationResult<Dashboard[], Error, DashboardChange> {
   const { keyValueStorage } = useServices();
   const scope = useDatabaseScope();
   const queryClient = useQueryClient();
@@ -42,6 +43,10 @@ export function useSaveChange(): UseMutationResult<
     mutationFn: change => saveChange(keyValueStorage, scope, change),
     onSuccess: dashboards =>
       queryClient.setQueryData([buildDashboardsKey(scope)], dashboards),
-    onError: () => showToast(t('dashboards.saveFailed.toast'), 'danger'),
+    onError() {
+      if (errorDisplay === 'toast') {
+        showToast(t('dashboards.saveFailed.toast'), 'danger');
+      }
+    },
   });
 }
