@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildDatabaseKey } from '../../src/storage/local-records';
+import { buildDashboard, buildWidget } from '../../test/fakes/build-dashboard';
 
 /** Opens the Dashboards tab with `dashboards` already stored. `fields` override the sample connection. */
 export async function openDashboards(app, dashboards, fields = {}) {
@@ -72,4 +73,17 @@ export async function swipeFrom(app, start, distance) {
     ]);
   }
   await sendTouch('touchEnd', []);
+}
+
+/** Opens a dashboard with one widget, titled "Widget". */
+export function openWidget(app, chartType, sql, fields) {
+  return openDashboards(
+    app,
+    [buildDashboard('Sales', [buildWidget('Widget', chartType, sql)])],
+    fields,
+  );
+}
+
+export function getWidgetTitles(app) {
+  return app.page.getByRole('region').getByRole('heading');
 }

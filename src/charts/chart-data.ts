@@ -11,13 +11,13 @@ import { buildPlotData, type PlotData } from './plot-data';
 import { completeSettings } from './suggest-chart';
 
 /** The settings do not suit the result. */
-export interface InvalidChart {
+interface InvalidChart {
   type: 'invalid';
   reason: 'missingColumn' | 'noNumericColumn' | 'notNumeric' | 'negativeSlice';
   columnName?: string;
 }
 
-export interface EmptyChart {
+interface EmptyChart {
   type: 'empty';
   reason: 'noRows' | 'onlyNulls' | 'noSlices';
 }

@@ -17,7 +17,7 @@ const LINE_INSET = 10;
 /** The share of the chart's height that rotated labels may take. */
 const MAX_ROTATED_SHARE = 0.3;
 
-export interface XAxis {
+interface XAxis {
   pointOffsets: number[];
   bandSize: number;
   /** `y` is relative to the first line of labels. */
@@ -150,23 +150,23 @@ export function layOutContinuousAxis(
   const inset = Math.max(hasBars ? bandSize / 2 : 0, LINE_INSET);
   const getOffset = scaleLinear([first, last], [left + inset, right - inset]);
 
-  function placeTick(tick: Tick): Tick & { x: number; halfWidth: number } {
+  function positionTick(tick: Tick): Tick & { x: number; halfWidth: number } {
     const texts = [tick.text, tick.caption ?? ''];
     const halfWidth = estimateMaxWidth(texts, fontSize) / 2;
     const x = clamp(getOffset(tick.position), halfWidth, width - halfWidth);
     return { ...tick, x, halfWidth };
   }
 
-  const placedTicks = listTickCandidates(axis)
+  const positionedTicks = listTickCandidates(axis)
     .filter(candidate => candidate.length * LABEL_GAP < width)
-    .map(candidate => labelTicks(kind, candidate).map(placeTick))
+    .map(candidate => labelTicks(kind, candidate).map(positionTick))
     .find(candidate =>
       pairs(candidate).every(
         ([a, b]) => b.x - a.x >= a.halfWidth + b.halfWidth + LABEL_GAP,
       ),
     );
   const lineHeight = getLineHeight(fontSize);
-  const labels = (placedTicks ?? []).flatMap(({ text, caption, x }) =>
+  const labels = (positionedTicks ?? []).flatMap(({ text, caption, x }) =>
     (caption ? [text, caption] : [text]).map(
       (line, lineIndex): AxisLabel => ({
         text: line,
