@@ -17,7 +17,7 @@ import { useMeasuredSize } from './use-measured-size';
 
 /** From this width the legend is beside the pie instead of beneath it. */
 const MIN_WIDE_WIDTH = 440;
-const MAX_LEGEND_WIDTH = 440;
+const MAX_LEGEND_WIDTH = 320;
 const HOLE_RATIO = 0.61;
 /** A separator would cover a smaller slice. */
 const MIN_SEPARATED_SHARE = 0.01;
