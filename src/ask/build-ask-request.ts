@@ -13,7 +13,7 @@ export type AskRequest = ApiSchemas['AskRequest'];
 
 /**
  * Builds the body of `POST /ask` for `entry`, given the entries of its `conversation`, oldest first.
- * This is the only place where data from the user's database enters a request, so each field is copied by name.
+ * No other function puts data from the user's database into a request, and each field is copied by name.
  */
 export function buildAskRequest(
   entry: AskEntry,

@@ -25,7 +25,7 @@ export function describeChange(
   { kind }: StatementCheck,
   result: QueryResult,
 ): string {
-  // MariaDB answers a write with RETURNING with its rows, in place of a count.
+  // For a write with RETURNING, MariaDB sends rows and no affected row count.
   const count =
     result.columns.length > 0 ? result.rows.length : result.affectedRowCount;
   return kind === 'ddl'

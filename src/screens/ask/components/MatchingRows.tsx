@@ -5,11 +5,10 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import type { DatabaseSession } from '../../../database/database-session';
 import { t } from '../../../i18n';
+import { MAX_ROW_COUNT } from '../../../sql/plan-row-limit';
 import { planWritePreview } from '../../../sql/plan-write-preview';
 import { MatchingRowsSheet } from '../sheets/MatchingRowsSheet';
 import { Note } from './Note';
-
-const MAX_ROW_COUNT = 500;
 
 interface Props {
   /** The UPDATE or DELETE. */
