@@ -1,0 +1,77 @@
+import { Graph, layout } from '@dagrejs/dagre';
+import { cloneDeep, uniq } from 'es-toolkit';
+import { BOX_GAP, BOX_WIDTH, getBoxHeight, getFrame, type Frame } from './box';
+import type { Diagram } from './diagram';
+import { getBounds, type Rect } from './geometry';
+import { countDegrees } from './list-clusters';
+
+// dagre calls structuredClone, which Hermes lacks.
+(globalThis as { structuredClone?: unknown }).structuredClone ??= cloneDeep;
+
+const MAX_LEAVES_PER_COLUMN = 6;
+
+interface Cell {
+  id: string;
+  columnIndex: number;
+  y: number;
+  height: number;
+}
+
+/** A cluster's boxes, relative to its top left corner. */
+export interface Block {
+  cells: Cell[];
+  columnCount: number;
+  height: number;
+}
+
+/** Returns a frame for each box, with parents to the left of their children. */
+function runDagre({ boxes, relationships }: Diagram): Frame[] {
+  const graph = new Graph();
+  graph.setGraph({ rankdir: 'LR', nodesep: BOX_GAP, edgesep: 8 });
+  // dagre keys plain objects by node name, so a table named "constructor" needs a prefix.
+  const getNodeName = (id: string): string => `box:${id}`;
+  for (const box of boxes) {
+    graph.setNode(getNodeName(box.id), {
+      width: BOX_WIDTH,
+      height: getBoxHeight(box),
+    });
+  }
+
+  // Longer edges spread a parent's many leaves over several columns instead of one tall one.
+  const degrees = countDegrees(relationships);
+  const leafCounts = new Map<string, number>();
+  for (const { parentId, childId } of relationships) {
+    let minlen = 1;
+    if (degrees.get(childId) === 1) {
+      const leafCount = (leafCounts.get(parentId) ?? 0) + 1;
+      leafCounts.set(parentId, leafCount);
+      minlen = Math.ceil(leafCount / MAX_LEAVES_PER_COLUMN);
+    }
+    graph.setEdge(getNodeName(parentId), getNodeName(childId), { minlen });
+  }
+
+  layout(graph, { useDynamic: false });
+  return boxes.map(({ id }) => {
+    const { x, y, width, height }: Rect = graph.node(getNodeName(id));
+    return { id, x, y: Math.round(y - height / 2), width, height };
+  });
+}
+
+export function layOutCluster(cluster: Diagram): Block {
+  const frames =
+    cluster.boxes.length > 1
+      ? runDagre(cluster)
+      : cluster.boxes.map(box => getFrame(box, { x: 0, y: 0 }));
+  const bounds = getBounds(frames);
+  const columnXs = uniq(frames.map(({ x }) => x)).sort((a, b) => a - b);
+  return {
+    cells: frames.map(({ id, x, y, height }) => ({
+      id,
+      columnIndex: columnXs.indexOf(x),
+      y: y - bounds.y,
+      height,
+    })),
+    columnCount: columnXs.length,
+    height: bounds.height,
+  };
+}

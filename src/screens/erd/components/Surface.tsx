@@ -1,0 +1,112 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useDerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import type { Size } from '../../../erd/geometry';
+import type { Scene } from '../../../erd/scene';
+import {
+  BOX_RADIUS,
+  buildDotsPath,
+  buildLinePaths,
+  buildOutlinesPath,
+} from '../../../erd/surface-paths';
+import { usePalette } from '../../../theme/ThemeProvider';
+import type { AnimatedCamera } from '../hooks/use-camera';
+import type { TouchState } from '../hooks/use-canvas-gesture';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+const LINE_WIDTH = 1.5;
+
+interface Props {
+  scene: Scene;
+  viewport: Size;
+  camera: AnimatedCamera;
+  touch: TouchState;
+  selectedId: string | null;
+  /** Outlines are darker when no box is mounted over them. */
+  hasBoxViews: boolean;
+}
+
+/**
+ * Draws the dots, the lines and an outline beneath each box, which shows until the box is mounted.
+ * Android rasterizes an Svg into one bitmap, so it has the viewport's size and the UI thread rebuilds its paths.
+ */
+export const Surface = memo(
+  ({
+    scene: { frames, lines },
+    viewport,
+    camera: { state: cameraState, scale },
+    touch: { draggedFrame },
+    selectedId,
+    hasBoxViews,
+  }: Props) => {
+    const palette = usePalette();
+    const state = useDerivedValue(() => ({
+      camera: cameraState.value,
+      viewport,
+      draggedFrame: draggedFrame.value,
+    }));
+    const linePaths = useDerivedValue(() =>
+      buildLinePaths(lines, draggedFrame.value?.id ?? selectedId, state.value),
+    );
+    // Lines thin more slowly than the diagram shrinks, so that they stay visible.
+    const lineWidth = useDerivedValue(
+      () => LINE_WIDTH * Math.sqrt(scale.value),
+    );
+
+    const dotProps = useAnimatedProps(() => ({
+      d: buildDotsPath(cameraState.value, viewport),
+    }));
+    const plainLineProps = useAnimatedProps(() => ({
+      d: linePaths.value.plain,
+      strokeWidth: lineWidth.value,
+    }));
+    const highlightedLineProps = useAnimatedProps(() => ({
+      d: linePaths.value.highlighted,
+      strokeWidth: Math.max(lineWidth.value, LINE_WIDTH),
+    }));
+    const outlineProps = useAnimatedProps(() => ({
+      d: buildOutlinesPath(frames, state.value),
+      strokeWidth: 2 * BOX_RADIUS * scale.value,
+    }));
+
+    const outlineColor = hasBoxViews ? palette.card : palette.muted;
+    return (
+      <View aria-hidden className="pointer-events-none absolute inset-0">
+        <Svg testID="erd-surface" {...viewport}>
+          <AnimatedPath
+            animatedProps={dotProps}
+            fill="none"
+            stroke={palette.muted}
+            strokeOpacity={0.3}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+          <AnimatedPath
+            testID="erd-lines"
+            animatedProps={plainLineProps}
+            fill="none"
+            stroke={palette.muted}
+            strokeOpacity={hasBoxViews ? 0.75 : 0.35}
+          />
+          <AnimatedPath
+            testID="erd-highlighted-lines"
+            animatedProps={highlightedLineProps}
+            fill="none"
+            stroke={palette.link}
+          />
+          <AnimatedPath
+            testID="erd-outlines"
+            animatedProps={outlineProps}
+            fill={outlineColor}
+            stroke={outlineColor}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
+    );
+  },
+);
