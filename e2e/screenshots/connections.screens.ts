@@ -163,3 +163,20 @@ test('prompts', async ({
   await editor.getCard('Staging').click();
   await captureWithText('host-key-changed', 'Open saved dashboards');
 });
+
+test('unavailable storage', async ({ app, editor, page, captureWithText }) => {
+  await editor.openNew();
+  await editor.fillFields({ Name: 'Shop', Host: 'db.harbor.example' });
+  // The preview's keystore lists its items with Object.keys.
+  await page.evaluate(() => {
+    const { keys } = Object;
+    Object.keys = value => keys(value === localStorage ? null : value);
+  });
+  await app.getButton('Save').click();
+  await captureWithText('save-failed', 'Can’t save this connection');
+
+  await app.getButton('Cancel').click();
+  await app.getButton('Discard').click();
+  await app.getButton('Refresh connections').click();
+  await captureWithText('load-failed', 'Can’t read your connections');
+});

@@ -14,61 +14,44 @@ import { ChallengeSheet } from './sheets/ChallengeSheet';
 /** Shows the question that a connection attempt is waiting on, above any screen. */
 export function ConnectPromptSheet(): ReactNode {
   const prompt = useConnectPromptStore(state => state.pendingPrompt);
-  switch (prompt?.type) {
-    case 'hostKey':
-      return (
-        <ConfirmSheet
-          icon={Fingerprint}
-          title={t('connections.prompts.hostKeyTitle')}
-          message={t('connections.prompts.hostKeyMessage', {
-            host: prompt.host,
-          })}
-          action={{
-            label: t('connections.prompts.trust'),
-            onPress: prompt.confirm,
-          }}
-          onCancel={prompt.cancel}
-        >
-          <CodeCard
-            label={t('connections.prompts.fingerprint', {
-              algorithm: formatKeyAlgorithm(prompt.hostKey.algorithm),
-            })}
-            text={prompt.hostKey.fingerprint}
-          />
-        </ConfirmSheet>
-      );
-    case 'certificate':
-      return (
-        <ConfirmSheet
-          icon={ShieldAlert}
-          tone="warning"
-          title={t('connections.prompts.certificateTitle')}
-          message={t('connections.prompts.certificateMessage', {
-            host: prompt.host,
-          })}
-          action={{
-            label: t('connections.prompts.trust'),
-            onPress: prompt.confirm,
-          }}
-          onCancel={prompt.cancel}
-        >
-          <CodeCard
-            label={t('connections.prompts.fingerprint', {
-              algorithm: 'SHA-256',
-            })}
-            text={formatCertificateFingerprint(prompt.fingerprint)}
-          />
-        </ConfirmSheet>
-      );
-    case 'challenge':
-      return (
-        <ChallengeSheet
-          challenge={prompt.challenge}
-          onSubmit={prompt.submit}
-          onCancel={prompt.cancel}
-        />
-      );
-    default:
-      return null;
+  if (!prompt) {
+    return null;
   }
+  if (prompt.type === 'challenge') {
+    return (
+      <ChallengeSheet
+        challenge={prompt.challenge}
+        onSubmit={prompt.submit}
+        onCancel={prompt.cancel}
+      />
+    );
+  }
+  const isHostKey = prompt.type === 'hostKey';
+  const algorithm = isHostKey
+    ? formatKeyAlgorithm(prompt.hostKey.algorithm)
+    : 'SHA-256';
+  const fingerprint = isHostKey
+    ? prompt.hostKey.fingerprint
+    : formatCertificateFingerprint(prompt.fingerprint);
+  return (
+    <ConfirmSheet
+      key={prompt.type}
+      icon={isHostKey ? Fingerprint : ShieldAlert}
+      tone={isHostKey ? 'link' : 'warning'}
+      title={t(`connections.prompts.${prompt.type}Title`)}
+      message={t(`connections.prompts.${prompt.type}Message`, {
+        host: prompt.host,
+      })}
+      action={{
+        label: t('connections.prompts.trust'),
+        onPress: prompt.confirm,
+      }}
+      onCancel={prompt.cancel}
+    >
+      <CodeCard
+        label={t('connections.prompts.fingerprint', { algorithm })}
+        text={fingerprint}
+      />
+    </ConfirmSheet>
+  );
 }

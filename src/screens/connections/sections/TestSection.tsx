@@ -14,6 +14,7 @@ import {
 import { suggestTlsSetting } from '../../../connections/suggest-tls-setting';
 import { t } from '../../../i18n';
 import { useToastStore } from '../../../stores/toast-store';
+import { useLayout } from '../../../theme/use-layout';
 import { TestStepRow } from '../components/TestStepRow';
 import {
   useConnectionForm,
@@ -45,6 +46,7 @@ interface Props {
 
 export function TestSection({ run, onTest, onCancel }: Props): ReactNode {
   const { setValue } = useConnectionForm();
+  const { isTablet } = useLayout();
   const edited = useEditedConnection();
   const copyText = useToastStore(state => state.copyText);
   const key = usePublicKey(edited.ssh);
@@ -96,7 +98,7 @@ export function TestSection({ run, onTest, onCancel }: Props): ReactNode {
             className="grow"
           />
         )}
-        {run && run.status !== 'running' && (
+        {isTablet && run && run.status !== 'running' && (
           <Button
             variant="secondary"
             icon={RotateCw}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FileInput from 'lucide-react-native/icons/file-input';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -124,7 +124,7 @@ export function ImportSheetLayout<Value>({
         {acceptsFile && (
           <Button
             variant="secondary"
-            icon={FolderOpen}
+            icon={FileInput}
             label={t('connections.import.chooseFile')}
             onPress={() =>
               importText(() => files.pickTextFile(MAX_IMPORT_BYTE_COUNT))
