@@ -26,10 +26,13 @@ export function listClusters({ boxes, relationships }: Diagram): Diagram[] {
     boxes.map(box => [box.id, { boxes: [box], relationships: [] }]),
   );
   const degrees = countDegrees(relationships);
-  // A key to a hub says little about which tables belong together, so those keys come last.
+  // A table's only key comes first. A key to a hub says little about which tables belong together.
   const sortedRelationships = sortBy(
     relationships.filter(({ childId, parentId }) => childId !== parentId),
-    [({ parentId }) => degrees.get(parentId)],
+    [
+      ({ childId, parentId }) =>
+        (degrees.get(childId) ?? 0) * (degrees.get(parentId) ?? 0),
+    ],
   );
 
   const redundantRelationships: Relationship[] = [];

@@ -23,6 +23,20 @@ it('ends a line at the rows of its columns', () => {
   ]);
 });
 
+it('separates an optional and a required line that end at one row', () => {
+  const posts = buildTable('posts', {
+    author_id: { references: 'users.id' },
+    editor_id: { references: 'users.id', nullable: true },
+  });
+
+  const { lines } = buildTestScene([buildTable('users'), posts], POSITIONS);
+
+  expect(lines.map(line => line.parentOffset)).toEqual([
+    HEADER_HEIGHT + 0.25 * ROW_HEIGHT,
+    HEADER_HEIGHT + 0.75 * ROW_HEIGHT,
+  ]);
+});
+
 it('shortens a box that has grown into the one beneath it', () => {
   const users = buildTable('users', { ...buildPlainColumns(9), id: 'int' });
 

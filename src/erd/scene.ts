@@ -1,9 +1,10 @@
-import { last, sortBy } from 'es-toolkit';
+import { groupBy, last, sortBy, uniqBy } from 'es-toolkit';
 import {
   getFrame,
   getRowOffset,
   limitHeight,
   listFrames,
+  ROW_HEIGHT,
   type Box,
   type Frame,
   type Positions,
@@ -69,6 +70,24 @@ function buildLine(
   };
 }
 
+/** Moves optional and required lines apart where both end at one row, because their marks differ. */
+function separateParentEnds(lines: Line[]): Line[] {
+  const linesByRow = groupBy(
+    lines,
+    line => `${line.parentOffset}:${line.parent.id}`,
+  );
+  return Object.values(linesByRow).flatMap(rowLines =>
+    uniqBy(rowLines, line => line.isOptional).length === 1
+      ? rowLines
+      : rowLines.map(line => ({
+          ...line,
+          parentOffset:
+            line.parentOffset +
+            (line.isOptional ? ROW_HEIGHT : -ROW_HEIGHT) / 4,
+        })),
+  );
+}
+
 function getLineLength({ child, parent }: Line): number {
   return Math.hypot(child.x - parent.x, child.y - parent.y);
 }
@@ -97,13 +116,13 @@ export function buildScene(
     return null;
   }
 
-  const lines = relationships
-    .flatMap(relationship => {
+  const lines = separateParentEnds(
+    relationships.flatMap(relationship => {
       const child = boxesById.get(relationship.childId);
       const parent = boxesById.get(relationship.parentId);
       return child && parent ? buildLine(relationship, child, parent) : [];
-    })
-    .sort((first, second) => getLineLength(first) - getLineLength(second));
+    }),
+  ).sort((first, second) => getLineLength(first) - getLineLength(second));
   const frames = [...boxesById.values()].map(({ frame }) => frame);
   return { boxesById, frames, lines, bounds: getBounds(frames) };
 }

@@ -28,27 +28,35 @@ function countCurves(path) {
 }
 
 it('draws only the lines in view', () => {
-  expect(countCurves(buildLinePaths(lines, null, STATE).plain)).toBe(1);
+  expect(countCurves(buildLinePaths(lines, null, STATE).long)).toBe(1);
 });
 
 it('draws a line that crosses the view with both boxes outside it', () => {
   const camera = { x: -1500, y: 0, scale: 1 };
 
   expect(
-    countCurves(buildLinePaths(lines, null, { ...STATE, camera }).plain),
+    countCurves(buildLinePaths(lines, null, { ...STATE, camera }).long),
   ).toBe(1);
 });
 
-it('separates the lines of the highlighted box', () => {
-  const { plain, highlighted } = buildLinePaths(lines, 'posts', STATE);
+it('separates short lines from long ones', () => {
+  const camera = { x: 0, y: -5000, scale: 1 };
 
-  expect([countCurves(plain), countCurves(highlighted)]).toEqual([0, 1]);
+  const { short, long } = buildLinePaths(lines, null, { ...STATE, camera });
+
+  expect([countCurves(short), countCurves(long)]).toEqual([1, 0]);
+});
+
+it('separates the lines of the highlighted box', () => {
+  const { long, highlighted } = buildLinePaths(lines, 'posts', STATE);
+
+  expect([countCurves(long), countCurves(highlighted)]).toEqual([0, 1]);
 });
 
 it('draws at most 800 lines of a hub', () => {
   const hubLines = range(5000).map(() => lines[1]);
 
-  expect(countCurves(buildLinePaths(hubLines, null, STATE).plain)).toBe(800);
+  expect(countCurves(buildLinePaths(hubLines, null, STATE).long)).toBe(800);
 });
 
 it('draws only the outlines in view', () => {

@@ -7,13 +7,16 @@ import type { Line } from './scene';
 /** These limits bound the work of one frame. A passing line has neither of its boxes in view. */
 const MAX_LINE_COUNT = 800;
 const MAX_PASSING_LINE_COUNT = 12;
+/** A line that spans more than this is drawn faintly, so that it does not obscure nearby relationships. */
+const MAX_SHORT_LINE_SPAN = 1200;
 const MIN_DOT_SPACING = 20;
 
 /** Outlines are inset by this radius, and get their round corners from a stroke twice as wide. */
 export const BOX_RADIUS = 12;
 
 interface LinePaths {
-  plain: string;
+  short: string;
+  long: string;
   highlighted: string;
 }
 
@@ -40,31 +43,38 @@ export function buildLinePaths(
 ): LinePaths {
   'worklet';
   const area = expandRect(getVisibleRect(camera, viewport), MAX_LOOP_WIDTH);
-  const plain: string[] = [];
-  const highlighted: string[] = [];
-  const passing: string[] = [];
+  const paths = { short: '', long: '', highlighted: '' };
+  const remainingCounts = {
+    highlighted: MAX_LINE_COUNT,
+    attached: MAX_LINE_COUNT,
+    passing: MAX_PASSING_LINE_COUNT,
+  };
   for (const line of lines) {
     const child = getCurrentFrame(line.child, draggedFrame);
     const parent = getCurrentFrame(line.parent, draggedFrame);
-    let paths = passing;
+    let group: keyof typeof remainingCounts = 'passing';
     if (child.id === highlightedId || parent.id === highlightedId) {
-      paths = highlighted;
+      group = 'highlighted';
     } else if (isIntersecting(child, area) || isIntersecting(parent, area)) {
-      paths = plain;
+      group = 'attached';
     }
-    const maxCount =
-      paths === passing ? MAX_PASSING_LINE_COUNT : MAX_LINE_COUNT;
-    if (
-      paths.length < maxCount &&
-      isIntersecting(joinRects(child, parent), area)
-    ) {
-      paths.push(buildLinePath({ ...line, child, parent }, camera));
+    if (remainingCounts[group] === 0) {
+      continue;
+    }
+    const bounds = joinRects(child, parent);
+    if (isIntersecting(bounds, area)) {
+      remainingCounts[group] -= 1;
+      const path = buildLinePath({ ...line, child, parent }, camera);
+      if (group === 'highlighted') {
+        paths.highlighted += path;
+      } else if (Math.max(bounds.width, bounds.height) > MAX_SHORT_LINE_SPAN) {
+        paths.long += path;
+      } else {
+        paths.short += path;
+      }
     }
   }
-  return {
-    plain: plain.join('') + passing.join(''),
-    highlighted: highlighted.join(''),
-  };
+  return paths;
 }
 
 /** Returns path data with a rectangle for each box in view. */

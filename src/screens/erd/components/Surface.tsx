@@ -13,6 +13,7 @@ import {
   buildLinePaths,
   buildOutlinesPath,
 } from '../../../erd/surface-paths';
+import { OTHER_SERIES_COLOR } from '../../../theme/colors';
 import { usePalette } from '../../../theme/ThemeProvider';
 import type { AnimatedCamera } from '../hooks/use-camera';
 import type { TouchState } from '../hooks/use-canvas-gesture';
@@ -26,7 +27,7 @@ interface Props {
   camera: AnimatedCamera;
   touch: TouchState;
   selectedId: string | null;
-  /** Outlines are darker when no box is mounted over them. */
+  /** Outlines are grey when no box is mounted over them. */
   hasBoxViews: boolean;
 }
 
@@ -60,8 +61,12 @@ export const Surface = memo(
     const dotProps = useAnimatedProps(() => ({
       d: buildDotsPath(cameraState.value, viewport),
     }));
-    const plainLineProps = useAnimatedProps(() => ({
-      d: linePaths.value.plain,
+    const longLineProps = useAnimatedProps(() => ({
+      d: linePaths.value.long,
+      strokeWidth: lineWidth.value,
+    }));
+    const shortLineProps = useAnimatedProps(() => ({
+      d: linePaths.value.short,
       strokeWidth: lineWidth.value,
     }));
     const highlightedLineProps = useAnimatedProps(() => ({
@@ -73,7 +78,7 @@ export const Surface = memo(
       strokeWidth: 2 * BOX_RADIUS * scale.value,
     }));
 
-    const outlineColor = hasBoxViews ? palette.card : palette.muted;
+    const outlineColor = hasBoxViews ? palette.card : OTHER_SERIES_COLOR;
     return (
       <View aria-hidden className="pointer-events-none absolute inset-0">
         <Svg testID="erd-surface" {...viewport}>
@@ -86,11 +91,17 @@ export const Surface = memo(
             strokeLinecap="round"
           />
           <AnimatedPath
-            testID="erd-lines"
-            animatedProps={plainLineProps}
+            animatedProps={longLineProps}
             fill="none"
             stroke={palette.muted}
-            strokeOpacity={hasBoxViews ? 0.75 : 0.35}
+            strokeOpacity={0.25}
+          />
+          <AnimatedPath
+            testID="erd-short-lines"
+            animatedProps={shortLineProps}
+            fill="none"
+            stroke={palette.muted}
+            strokeOpacity={0.75}
           />
           <AnimatedPath
             testID="erd-highlighted-lines"
@@ -99,7 +110,6 @@ export const Surface = memo(
             stroke={palette.link}
           />
           <AnimatedPath
-            testID="erd-outlines"
             animatedProps={outlineProps}
             fill={outlineColor}
             stroke={outlineColor}
