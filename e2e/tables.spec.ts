@@ -220,6 +220,22 @@ test.describe('unusual tables', () => {
     await expect(app.getText('2,000,000 characters')).toBeVisible();
   });
 
+  test('changes the members of a SET', async ({ app, tables }) => {
+    await tables.openTable('column_types');
+    await tables.editRow('label: extremes');
+
+    await app.page.getByRole('combobox', { name: 'tags' }).click();
+    await app.page.getByRole('checkbox', { name: 'green' }).click();
+    await app.page.getByRole('checkbox', { name: 'red' }).click();
+    await app.getButton('Close').click();
+    await tables.saveRow();
+
+    const tags = await database.runSql(
+      'SELECT tags FROM column_types WHERE id = 1',
+    );
+    expect(tags.trim()).toBe('green,blue');
+  });
+
   test('keeps CRLF when text is edited', async ({ tables }) => {
     await tables.openTable('column_types');
     await tables.editRow('label: zeros');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-/** Returns a function that shows a table of the open database, from any workspace tab. */
-export function useOpenTable(): (tableName: string) => void {
+/** Returns a function that shows a table from any workspace tab. `database` is the open one by default. */
+export function useOpenTable(): (tableName: string, database?: string) => void {
   const navigation = useNavigation();
   return useCallback(
-    tableName =>
+    (tableName, database) =>
       navigation.navigate('Workspace', {
         screen: 'Tables',
         // Replacing the stack discards the previous table's filters and followed references.
@@ -13,7 +13,7 @@ export function useOpenTable(): (tableName: string) => void {
           state: {
             routes: [
               { name: 'TableList' },
-              { name: 'TableView', params: { tableName } },
+              { name: 'TableView', params: { tableName, database } },
             ],
           },
         },

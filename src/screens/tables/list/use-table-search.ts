@@ -22,5 +22,5 @@ export function useTableSearch(): TableSearch {
         : tables?.filter(table => matchesSearch(table.name, deferredSearch)),
     [tables, deferredSearch],
   );
-  return { search, setSearch, matches };
+  return { search, setSearch, matches: search === '' ? tables : matches };
 }
