@@ -27,6 +27,32 @@ test('smart punctuation is corrected with one tap', async ({ app, ask }) => {
   await expect(app.getButton('status: paid')).toBeVisible();
 });
 
+test('typed curly quotes become straight around text in any script', async ({
+  app,
+  ask,
+}) => {
+  await app.getButton('Write SQL yourself').click();
+
+  await ask.sqlField.pressSequentially('SELECT ‘山田’ AS name');
+  await app.getButton('Done').click();
+  await ask.pressRun();
+
+  await expect(app.getButton('name: 山田')).toBeVisible();
+});
+
+test('the highlighting scrolls with the line being typed', async ({
+  app,
+  ask,
+}) => {
+  await app.getButton('Write SQL yourself').click();
+  await ask.sqlField.fill(`SELECT\n${'id,\n'.repeat(60)}`);
+
+  await app.page.keyboard.type('total FROM orders');
+
+  await expect(app.page.getByText('FROM', { exact: true })).toBeInViewport();
+  await expect(ask.sqlField).toHaveJSProperty('scrollTop', 0);
+});
+
 test('a refusal names its reason', async ({ app, ask }) => {
   await ask.writeSql('SELECT 1; SELECT 2');
 

@@ -154,7 +154,7 @@ function isModifyingVerb(tokens: Token[], index: number): boolean {
 }
 
 /** True if the expression at `index` advances or sets a MariaDB sequence. */
-export function isSequenceChange(
+function isSequenceChange(
   tokens: Token[],
   index: number,
   dialect: Dialect,

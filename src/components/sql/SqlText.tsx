@@ -1,39 +1,23 @@
-import { useMemo, type ReactNode } from 'react';
-import { highlightSql, type HighlightStyle } from '../../sql/highlight-sql';
-import { Text, type Tone } from '../Text';
+import type { ReactNode } from 'react';
+import { Text } from '../Text';
+import { HighlightedSql, MAX_HIGHLIGHTED_LENGTH } from './HighlightedSql';
 
-const TONES: Record<HighlightStyle, Tone> = {
-  keyword: 'keyword',
-  function: 'link',
-  string: 'success',
-  number: 'warning',
-  comment: 'muted',
-  plain: 'foreground',
-};
+/** Whole lines of up to 2,000 characters in total, or a part of a longer line. */
+const TEXT_BLOCK = /[^]{1,2000}(?:\n|$)|[^]{1,2000}/gu;
 
 interface Props {
   sql: string;
-  /** The session's `sql_mode`, which decides where a string ends. */
   sqlMode?: string;
-  /** Background and padding classes. */
-  className?: string;
 }
 
-/** Highlighted, selectable SQL. Long lines wrap, so no part of a statement is hidden. */
-export function SqlText({ sql, sqlMode, className = '' }: Props): ReactNode {
-  const spans = useMemo(() => highlightSql(sql, { sqlMode }), [sql, sqlMode]);
-  return (
-    <Text variant="code" selectable className={`leading-5 ${className}`}>
-      {spans.map(({ text, style }, index) => (
-        <Text
-          key={index}
-          variant="code"
-          tone={TONES[style]}
-          className="leading-5"
-        >
-          {text}
-        </Text>
-      ))}
+/** Selectable SQL, highlighted unless it is very long. Lines wrap, so no part of a statement is hidden. */
+export function SqlText({ sql, sqlMode }: Props): ReactNode {
+  if (sql.length <= MAX_HIGHLIGHTED_LENGTH) {
+    return <HighlightedSql sql={sql} sqlMode={sqlMode} isSelectable />;
+  }
+  return sql.match(TEXT_BLOCK)?.map((block, index) => (
+    <Text key={index} variant="code" selectable className="leading-5">
+      {block.replace(/\r?\n$/, '')}
     </Text>
-  );
+  ));
 }

@@ -1,5 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import { MAX_SQL_LENGTH } from '../../../ask/ask-entry';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -7,12 +9,11 @@ import { defineSheet } from '../../../components/sheets/define-sheet';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { SqlEditor } from '../../../components/sql/SqlEditor';
 import { t } from '../../../i18n';
-import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Note } from '../components/Note';
 import { StatementBadges } from '../components/StatementBadges';
 import { StatementProblem } from '../components/StatementProblem';
 import {
+  useSqlMode,
   useStatementReview,
   useVerification,
 } from '../hooks/use-statement-review';
@@ -30,6 +31,7 @@ interface Props {
 
 export const SqlEditorSheet = defineSheet(
   ({ initialSql, modelSql, onSave, onClose }: Props) => {
+    const sqlMode = useSqlMode();
     const [sql, setSql] = useState(initialSql);
     const [settledSql] = useDebounce(sql, TYPING_DELAY_MS);
     const isTooLong = sql.length > MAX_SQL_LENGTH;
@@ -58,6 +60,7 @@ export const SqlEditorSheet = defineSheet(
         <SqlEditor
           value={sql}
           onChangeText={setSql}
+          sqlMode={sqlMode}
           placeholder={t('ask.sql.placeholder')}
           autoFocus
           className="rounded-card bg-card"
