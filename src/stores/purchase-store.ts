@@ -28,8 +28,6 @@ const REASON_BY_CODE: Partial<Record<ApiErrorCode, UncreditedReason>> = {
 interface PurchaseState {
   /** Why a paid purchase has not been credited. The store keeps it unfinished. */
   uncreditedReason: UncreditedReason | null;
-  /** The product whose purchase awaits approval or payment in the store. */
-  pendingProductId: string | null;
   /** The orders credited since launch. */
   creditedOrderIds: string[];
   /** Rejects with `ApiError`, before any payment, if the order cannot be created. */
@@ -59,7 +57,6 @@ export const [usePurchaseStore, getPurchaseStore] = defineStore<PurchaseState>(
 
     async function redeemPurchase({
       orderId,
-      productId,
       receipt,
       transactionId,
     }: StorePurchase): Promise<UncreditedReason | null> {
@@ -72,9 +69,6 @@ export const [usePurchaseStore, getPurchaseStore] = defineStore<PurchaseState>(
         announceCredit(order);
       } catch (error) {
         return REASON_BY_CODE[(error as ApiError).code] ?? 'unconfirmed';
-      }
-      if (productId === get().pendingProductId) {
-        set({ pendingProductId: null });
       }
       // After a failure the next resume repeats both steps. The server credits only once.
       await billing.finishPurchase(transactionId).catch(() => {});
@@ -92,14 +86,13 @@ export const [usePurchaseStore, getPurchaseStore] = defineStore<PurchaseState>(
 
     accountStore.subscribe((state, previousState) => {
       if (state.account?.email !== previousState.account?.email) {
-        set({ uncreditedReason: null, pendingProductId: null });
+        set({ uncreditedReason: null });
         void get().resumePurchases();
       }
     });
 
     return {
       uncreditedReason: null,
-      pendingProductId: null,
       creditedOrderIds: [],
 
       async buyPack(pack) {
@@ -112,8 +105,6 @@ export const [usePurchaseStore, getPurchaseStore] = defineStore<PurchaseState>(
           );
           if (outcome.status === 'purchased') {
             set({ uncreditedReason: await redeemPurchase(outcome.purchase) });
-          } else if (outcome.status === 'pending') {
-            set({ pendingProductId: pack.productId });
           }
           return outcome.status;
         } catch {

@@ -60,7 +60,8 @@ export const account = {
     },
     pending: {
       title: 'Waiting for payment',
-      message: 'Your credits will be added once {{store}} approves it.',
+      message:
+        'If {{store}} approves it, your credits are added automatically. If not, you aren’t charged.',
     },
     unconfirmed: {
       title: 'Your credits are on their way',

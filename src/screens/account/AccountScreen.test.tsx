@@ -89,16 +89,14 @@ describe('purchases', () => {
   });
 
   it("offers only the storefront's packs, at its localized prices", async () => {
-    jest
-      .spyOn(services.billing, 'getProducts')
-      .mockResolvedValue([
-        {
-          productId: 'credits_200',
-          displayPrice: '9,99 €',
-          priceMicros: 9_990_000,
-          currency: 'EUR',
-        },
-      ]);
+    jest.spyOn(services.billing, 'getProducts').mockResolvedValue([
+      {
+        productId: 'credits_200',
+        displayPrice: '9,99 €',
+        priceMicros: 9_990_000,
+        currency: 'EUR',
+      },
+    ]);
 
     await openAccount(services);
 
@@ -130,6 +128,18 @@ describe('purchases', () => {
     await act(services.billing.approvePendingPurchases);
 
     expect(await screen.findByText('Paid')).toBeVisible();
+    expect(screen.queryByText('Waiting for payment')).toBeNull();
+  });
+
+  it('stops reporting a purchase that was never approved on Refresh', async () => {
+    await openLoadedAccount();
+    await services.billing.setNextOutcome('pending');
+    await pressButton(BUY_LABEL);
+    await screen.findByText('Waiting for payment');
+
+    await pressButton('Refresh');
+
+    await screen.findByRole('button', { name: 'Refresh', busy: false });
     expect(screen.queryByText('Waiting for payment')).toBeNull();
   });
 

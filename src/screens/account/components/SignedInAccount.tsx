@@ -16,7 +16,6 @@ import { OrderList } from './OrderList';
 import { PackList } from './PackList';
 import { PurchaseBanner } from './PurchaseBanner';
 import { ScrollColumn } from './ScrollColumn';
-import { UnfinishedPurchaseBanner } from './UnfinishedPurchaseBanner';
 
 interface Props {
   account: Account;
@@ -27,10 +26,26 @@ export function SignedInAccount({ account }: Props): ReactNode {
   const { ordersQuery, packsQuery } = useAccountQueries(account.email);
   const buyPack = usePurchaseStore(state => state.buyPack);
   const resumePurchases = usePurchaseStore(state => state.resumePurchases);
-  const purchase = useMutation({ mutationFn: buyPack });
+  const uncreditedReason = usePurchaseStore(state => state.uncreditedReason);
+  const creditedOrderCount = usePurchaseStore(
+    state => state.creditedOrderIds.length,
+  );
+  const purchase = useMutation({
+    mutationFn: buyPack,
+    onMutate: () => ({ creditedOrderCount }),
+  });
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // The app is not told of a declined approval, so only this screen remembers a pending purchase.
+  const isAwaitingPayment =
+    purchase.data === 'pending' &&
+    purchase.context?.creditedOrderCount === creditedOrderCount;
+  const unfinishedNotice =
+    uncreditedReason ?? (isAwaitingPayment ? 'pending' : null);
 
   async function refreshAccount(): Promise<void> {
+    if (!purchase.isPending) {
+      purchase.reset();
+    }
     setIsRefreshing(true);
     await Promise.all([ordersQuery.refetch(), resumePurchases()]);
     setIsRefreshing(false);
@@ -75,7 +90,14 @@ export function SignedInAccount({ account }: Props): ReactNode {
           {(purchase.data === 'cancelled' || purchase.data === 'failed') && (
             <PurchaseBanner notice={purchase.data} />
           )}
-          <UnfinishedPurchaseBanner onRetry={refreshAccount} />
+          {unfinishedNotice && (
+            <PurchaseBanner
+              notice={unfinishedNotice}
+              onRetry={
+                unfinishedNotice === 'unconfirmed' ? refreshAccount : undefined
+              }
+            />
+          )}
         </View>
         {(packsQuery.data || packsQuery.isLoading || ordersQuery.isLoading) && (
           <PackList
