@@ -2,7 +2,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Code from 'lucide-react-native/icons/code';
 import History from 'lucide-react-native/icons/history';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { listConversations } from '../../ask/list-conversations';
 import { Button } from '../../components/Button';
 import { t } from '../../i18n';
 import { useLayout } from '../../theme/use-layout';
@@ -13,6 +15,7 @@ import { EntryList } from './components/EntryList';
 import { useAskStore, useConversation } from './hooks/use-ask-store';
 import type { AskRoutes } from './routes';
 import { ConsentSheet } from './sheets/ConsentSheet';
+import { DeleteConversationsSheet } from './sheets/DeleteConversationsSheet';
 import { SqlEditorSheet } from './sheets/SqlEditorSheet';
 
 type Props = NativeStackScreenProps<AskRoutes, 'Conversation'>;
@@ -26,6 +29,8 @@ export function ConversationScreen({ navigation }: Props): ReactNode {
   const openConversation = useAskStore(state => state.openConversation);
   const addStatement = useAskStore(state => state.addStatement);
   const [isWritingSql, setIsWritingSql] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [summary] = listConversations(entries, '');
 
   const actionProps = {
     variant: 'text',
@@ -47,6 +52,15 @@ export function ConversationScreen({ navigation }: Props): ReactNode {
         label={t('ask.writeSql')}
         onPress={() => setIsWritingSql(true)}
       />
+      {isTablet && summary && (
+        <Button
+          {...actionProps}
+          icon={Trash}
+          isIconOnly
+          label={t('ask.history.deleteConversation', { title: summary.title })}
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
       {!isTablet && (
         <Button
           {...actionProps}
@@ -70,6 +84,12 @@ export function ConversationScreen({ navigation }: Props): ReactNode {
           initialSql=""
           onSave={addStatement}
           onClose={() => setIsWritingSql(false)}
+        />
+      )}
+      {isDeleting && summary && (
+        <DeleteConversationsSheet
+          conversations={[summary]}
+          onClose={() => setIsDeleting(false)}
         />
       )}
       {awaitingConsent && (

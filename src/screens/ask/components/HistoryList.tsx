@@ -3,7 +3,6 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { groupBy } from 'es-toolkit';
 import History from 'lucide-react-native/icons/history';
-import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 import {
@@ -16,19 +15,12 @@ import { Icon } from '../../../components/Icon';
 import { NoMatches } from '../../../components/NoMatches';
 import { SearchField } from '../../../components/SearchField';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { useDatabaseScope } from '../../workspace/use-open-workspace';
 import { useAskStore } from '../hooks/use-ask-store';
+import { DeleteConversationsSheet } from '../sheets/DeleteConversationsSheet';
 import { HistoryRow } from './HistoryRow';
-
-interface Deletion {
-  title: string;
-  message: string;
-  conversationIds: string[];
-}
 
 function formatDay({ updatedAt }: ConversationSummary): string {
   if (isToday(updatedAt)) {
@@ -57,15 +49,15 @@ interface Props {
 }
 
 export function HistoryList({ onOpen }: Props): ReactNode {
-  const { database } = useDatabaseScope();
   const entries = useAskStore(state => state.entries);
   const isLoaded = useAskStore(state => state.isHistoryLoaded);
   const error = useAskStore(state => state.historyError);
   const loadHistory = useAskStore(state => state.loadHistory);
   const openConversation = useAskStore(state => state.openConversation);
-  const deleteConversations = useAskStore(state => state.deleteConversations);
   const [query, setQuery] = useState('');
-  const [deletion, setDeletion] = useState<Deletion | null>(null);
+  const [conversationsToDelete, setConversationsToDelete] = useState<
+    ConversationSummary[] | null
+  >(null);
   const conversations = useMemo(
     () => listConversations(entries, query),
     [entries, query],
@@ -74,22 +66,6 @@ export function HistoryList({ onOpen }: Props): ReactNode {
     ([key, data]) => ({ key, data }),
   );
   const isSearching = query.trim() !== '';
-
-  function requestDeletion({ id, title }: ConversationSummary): void {
-    setDeletion({
-      title: t('ask.history.deleteTitle'),
-      message: t('ask.history.deleteMessage', { title }),
-      conversationIds: [id],
-    });
-  }
-
-  function requestClearing(): void {
-    setDeletion({
-      title: t('ask.history.clearTitle'),
-      message: t('ask.history.clearMessage', { database }),
-      conversationIds: conversations.map(({ id }) => id),
-    });
-  }
 
   if (!isLoaded) {
     return <Skeleton lineCount={4} className="p-3" />;
@@ -118,7 +94,7 @@ export function HistoryList({ onOpen }: Props): ReactNode {
               openConversation(item.id);
               onOpen?.();
             }}
-            onDelete={() => requestDeletion(item)}
+            onDelete={() => setConversationsToDelete([item])}
           />
         )}
         ListEmptyComponent={
@@ -134,27 +110,16 @@ export function HistoryList({ onOpen }: Props): ReactNode {
               variant="mutedText"
               size="small"
               label={t('ask.history.clear')}
-              onPress={requestClearing}
+              onPress={() => setConversationsToDelete(conversations)}
               className="my-3 self-start"
             />
           ) : null
         }
       />
-      {deletion && (
-        <ConfirmSheet
-          icon={Trash}
-          tone="danger"
-          title={deletion.title}
-          message={deletion.message}
-          action={{
-            label: t('common.delete'),
-            variant: 'destructive',
-            onPress() {
-              setDeletion(null);
-              void deleteConversations(deletion.conversationIds);
-            },
-          }}
-          onCancel={() => setDeletion(null)}
+      {conversationsToDelete && (
+        <DeleteConversationsSheet
+          conversations={conversationsToDelete}
+          onClose={() => setConversationsToDelete(null)}
         />
       )}
     </View>

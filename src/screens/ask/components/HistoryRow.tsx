@@ -14,7 +14,7 @@ interface Props {
   onDelete: () => void;
 }
 
-/** In the narrow sidebar, only the open conversation shows its Delete button. */
+/** The sidebar is too narrow for a Delete button, so a tablet has one in the conversation's title bar. */
 export function HistoryRow({
   conversation: { id, title },
   onOpen,
@@ -22,32 +22,27 @@ export function HistoryRow({
 }: Props): ReactNode {
   const { isTablet } = useLayout();
   const isSelected = useAskStore(state => state.conversationId === id);
-  const hasDeleteButton = isSelected || !isTablet;
+  const item = (
+    <SidebarItem
+      label={title}
+      isSelected={isSelected}
+      onPress={onOpen}
+      onLongPress={onDelete}
+    />
+  );
+  if (isTablet) {
+    return item;
+  }
   return (
-    <View
-      className={`flex-row items-center rounded-control ${
-        hasDeleteButton ? 'bg-card' : 'bg-card/0'
-      } ${isTablet ? '' : 'mb-2'}`}
-    >
-      <View className="flex-1">
-        <SidebarItem
-          label={title}
-          isSelected={isSelected}
-          onPress={onOpen}
-          onLongPress={onDelete}
-        />
-      </View>
-      {hasDeleteButton && (
-        <Button
-          variant="mutedText"
-          size="small"
-          icon={Trash}
-          isIconOnly
-          label={t('ask.history.deleteConversation', { title })}
-          onPress={onDelete}
-          className="-ml-2 mr-1"
-        />
-      )}
+    <View className="mb-2 flex-row items-center rounded-control bg-card">
+      <View className="flex-1">{item}</View>
+      <Button
+        variant="mutedText"
+        icon={Trash}
+        isIconOnly
+        label={t('ask.history.deleteConversation', { title })}
+        onPress={onDelete}
+      />
     </View>
   );
 }
