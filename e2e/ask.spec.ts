@@ -92,6 +92,16 @@ test('the permission is asked once, also across a relaunch', async ({
   await ask.expectBalance('1 credit');
 });
 
+test('an empty conversation suggests three questions without a request', async ({
+  app,
+  ask,
+}) => {
+  await ask.openSignedIn();
+
+  await expect(app.getButton(/^(How many|Which|Show) /)).toHaveCount(3);
+  expect(ask.sentBodies).toEqual([]);
+});
+
 test('a double tap on a suggestion asks it once', async ({ app, ask }) => {
   await ask.openSignedIn();
 

@@ -42,7 +42,9 @@ test('ask: conversation', async ({ app, ask, captureWhenShown }) => {
 
   await app.getButton('Close').click();
   await app.getButton('Edit').click();
-  await ask.sqlField.fill('SELECT name, emial\nFROM customers');
+  await ask.sqlField.fill(
+    "SELECT name, emial, DATE_FORMAT(created_at, '%Y-%m') AS signup_month, UPPER(name) AS label\nFROM customers -- newest\nWHERE name = '山田' OR id > 100",
+  );
   await captureWhenShown('The database can’t run this', 'edit');
 
   await ask.saveSql('SELECT name, email\nFROM customers\nWHERE id < 0');
@@ -95,6 +97,9 @@ test('ask: writes and DDL', async ({
   await captureWhenShown('Delete rows', 'write-no-where');
 
   await app.getButton('Cancel').click();
+  await ask.editSql('DELETE FROM orders WHERE totl = 0');
+  await captureWhenShown('Check again', 'write-rejected');
+
   await ask.editSql("INSERT INTO categories (id, name)\nVALUES (1, 'Tea')");
   await ask.pressRun();
   await captureWhenShown('Cancel', 'write-no-preview');

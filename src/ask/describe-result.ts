@@ -9,11 +9,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 /** Returns the row count and duration of a read, such as "5 rows · 38 ms". */
-export function describeRows({
-  rows,
-
-  durationMs,
-}: QueryResult): string {
+export function describeRows({ rows, durationMs }: QueryResult): string {
   return t('ask.result.summary', {
     rows: t('common.rows', { count: rows.length }),
     duration: formatDuration(durationMs),

@@ -33,3 +33,13 @@ it('plans no repair of a cancelled statement', () => {
 
   expect(planRepair(ENTRY, error, {})).toBeUndefined();
 });
+
+it('plans no repair of a lock timeout', () => {
+  const error = new DatabaseError(
+    'serverError',
+    'Server returned errorNumber=1205',
+    { errorNumber: 1205 },
+  );
+
+  expect(planRepair(ENTRY, error, {})).toBeUndefined();
+});

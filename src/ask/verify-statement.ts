@@ -3,7 +3,8 @@ import { hasErrorCode } from '../database/session-errors';
 import type { StatementCheck } from '../sql/check-statement';
 import { planWritePreview } from '../sql/plan-write-preview';
 import type { SqlOptions } from '../sql/sql-mode';
-import { tokenizeSql } from '../sql/tokenize-sql';
+import { tokenizeSql, type Token } from '../sql/tokenize-sql';
+import { getIdentifierName, isCodeToken } from '../sql/tokens';
 
 /** What the database has confirmed. `names` covers the syntax, tables and columns. */
 export type Verification = 'names' | 'syntax' | 'none';
@@ -34,7 +35,30 @@ export async function verifyStatement(
     }
     throw error;
   }
-  return doesPrepareResolveNames(check, session.server) ? 'names' : 'syntax';
+  const tokens = tokenizeSql(check.sql, session.server).filter(isCodeToken);
+  // A parameter marker is valid in PREPARE, and a syntax error on execution.
+  if (tokens.some(token => token.text === '?')) {
+    return 'none';
+  }
+  return doesPrepareResolveNames(check, tokens, session.server) &&
+    !hasUnusedCte(tokens)
+    ? 'names'
+    : 'syntax';
+}
+
+/** MySQL does not resolve the names in a common table expression that nothing refers to. */
+function hasUnusedCte(tokens: Token[]): boolean {
+  const texts = tokens.map(token =>
+    (getIdentifierName(token) ?? token.text).toLowerCase(),
+  );
+  return tokens.some((token, index) => {
+    if (token.keyword !== 'AS' || texts[index + 1] !== '(') {
+      return false;
+    }
+    const hasColumnList = texts[index - 1] === ')';
+    const nameEnd = hasColumnList ? texts.lastIndexOf('(', index) : index;
+    return texts.filter(text => text === texts[nameEnd - 1]).length === 1;
+  });
 }
 
 /**
@@ -43,11 +67,10 @@ export async function verifyStatement(
  */
 function doesPrepareResolveNames(
   check: StatementCheck,
+  tokens: Token[],
   options: SqlOptions,
 ): boolean {
-  const keywords = tokenizeSql(check.sql, options).flatMap(
-    token => token.keyword || [],
-  );
+  const keywords = tokens.flatMap(token => token.keyword || []);
   if (check.kind !== 'write') {
     return keywords[0] === 'SELECT' || keywords[0] === 'WITH';
   }

@@ -14,6 +14,7 @@ export const statement = {
     tooLong: 'The statement is too long',
     maxLength: 'It can have up to {{maxLength, number}} characters.',
     rejected: 'The database can’t run this',
+    checkAgain: 'Check again',
     hint: 'Your own SQL is free and goes only to your database. Nothing runs until you tap Run.',
   },
   badges: {
@@ -24,7 +25,6 @@ export const statement = {
     syntax: 'Syntax is valid',
     checking: 'Checking…',
     limitAdded: 'LIMIT 500 added',
-
     alreadyRun: 'Already run',
   },
   restrictions: {
@@ -92,7 +92,6 @@ export const statement = {
     summary: '{{rows}} · {{duration}}',
     milliseconds: '{{value}} ms',
     seconds: '{{value}} s',
-
     cappedNotice: 'First 500 rows. The query may have more.',
     noRows: 'The query returned no rows.',
     timeZone: 'Timestamps are in {{timeZone}}.',

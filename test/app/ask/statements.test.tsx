@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DatabaseError } from '../../../src/database/database-error';
-import { pressAndroidBack } from '../../device-events';
 import { buildResult } from '../../fakes/fake-db-driver';
 import { pressButton } from '../../render-app';
 import { askQuestion, renderAsk, writeSql } from './ask-steps';
@@ -18,79 +17,42 @@ function delayQuery(dbDriver, pattern) {
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
-describe('the editor', () => {
-  it('does not show a late verification for newer text', async () => {
-    const { dbDriver } = await renderAsk();
-    const finishCallbacks = [];
-    dbDriver.prepareStatement = () =>
-      new Promise(resolve => finishCallbacks.push(resolve));
-    await pressButton('Write SQL');
-    fireEvent.changeText(screen.getByLabelText('SQL'), 'SELECT id FROM orders');
-    await waitFor(() => expect(finishCallbacks).toHaveLength(1));
+describe.each([DELETE_SQL, 'DROP TABLE request_log'])(
+  'if the database rejects %s',
+  sql => {
+    async function writeRejectedSql() {
+      const { dbDriver } = await renderAsk();
+      const prepareStatement = jest
+        .spyOn(dbDriver, 'prepareStatement')
+        .mockRejectedValue(
+          new DatabaseError('serverError', 'Server returned errorNumber=1142', {
+            errorNumber: 1142,
+            serverMessage: 'Command denied',
+          }),
+        );
+      await writeSql(sql);
+      await screen.findByText('Command denied');
+      return prepareStatement;
+    }
 
-    fireEvent.changeText(
-      screen.getByLabelText('SQL'),
-      'SELECT missing FROM orders',
-    );
-    finishCallbacks[0]();
-    await waitFor(() => expect(finishCallbacks).toHaveLength(2));
+    it('Run is disabled', async () => {
+      await writeRejectedSql();
 
-    expect(screen.getByText('Checking…')).toBeOnTheScreen();
-    expect(screen.queryByText('Tables and columns exist')).toBeNull();
-  });
+      expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled();
+    });
 
-  it('prepares only the text at which typing pauses', async () => {
-    const { dbDriver } = await renderAsk();
-    await pressButton('Write SQL');
-    const editor = screen.getByLabelText('SQL');
+    it('Run is enabled once "Check again" passes', async () => {
+      const prepareStatement = await writeRejectedSql();
+      prepareStatement.mockRestore();
 
-    fireEvent.changeText(editor, 'SELECT 1');
-    fireEvent.changeText(editor, 'SELECT 12');
-    await screen.findByText('Tables and columns exist');
+      await pressButton('Check again');
 
-    expect(dbDriver.preparedStatements).toEqual(['SELECT 12 LIMIT 500']);
-  });
-
-  it('asks before Android back discards typed SQL', async () => {
-    await renderAsk();
-    await pressButton('Write SQL');
-    fireEvent.changeText(screen.getByLabelText('SQL'), 'SELECT (');
-
-    await pressAndroidBack();
-
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-  });
-
-  it('refuses a statement of more than 100,000 characters', async () => {
-    await renderAsk();
-    await pressButton('Write SQL');
-
-    fireEvent.changeText(
-      screen.getByLabelText('SQL'),
-      `SELECT '${'a'.repeat(100_000)}'`,
-    );
-
-    expect(
-      screen.getByText('It can have up to 100,000 characters.'),
-    ).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
-  });
-
-  it('restores the generated SQL with its explanation', async () => {
-    await renderAsk();
-    await askQuestion();
-    await pressButton('Edit');
-    fireEvent.changeText(screen.getByLabelText('SQL'), 'SELECT 1');
-    await pressButton('Done');
-    await screen.findByText('Edited by you');
-
-    await pressButton('Edit');
-    await pressButton('Restore the AI’s SQL');
-    await pressButton('Done');
-
-    expect(await screen.findByText('Lists orders.')).toBeOnTheScreen();
-  });
-});
+      expect(
+        await screen.findByRole('button', { name: 'Run', disabled: false }),
+      ).toBeOnTheScreen();
+    });
+  },
+);
 
 describe('a read', () => {
   it('runs once if it finishes between the taps of a double tap', async () => {

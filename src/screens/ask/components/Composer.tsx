@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isEdited, isHandWritten } from '../../../ask/ask-entry';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { useAccountStore } from '../../../stores/account-store';
 import { useConversation } from '../hooks/use-ask-store';
 import { useHasCredits } from '../hooks/use-can-ask';
+import { Note } from './Note';
 import { QuestionInput } from './QuestionInput';
 import { RequestSummary } from './RequestSummary';
-import { Note } from './Note';
-import { isEdited, isHandWritten } from '../../../ask/ask-entry';
 
 function AccountPrompt({
   message,

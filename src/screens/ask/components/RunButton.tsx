@@ -19,7 +19,7 @@ interface Confirmation {
 interface Props {
   check: StatementCheck;
   isPrimary: boolean;
-  isVerifying: boolean;
+  isDisabled: boolean;
   /** Called at once for a read, and after confirmation for anything else. */
   onRun: () => void;
 }
@@ -27,7 +27,7 @@ interface Props {
 export function RunButton({
   check,
   isPrimary,
-  isVerifying,
+  isDisabled,
   onRun,
 }: Props): ReactNode {
   const { sql } = check;
@@ -65,7 +65,7 @@ export function RunButton({
         size="small"
         icon={Play}
         label={t('ask.sql.run')}
-        isDisabled={!session || isVerifying}
+        isDisabled={!session || isDisabled}
         onPress={handlePress}
       />
       {isConfirming && writePlan && (

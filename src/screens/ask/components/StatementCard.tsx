@@ -51,7 +51,11 @@ export function StatementCard({ entry }: Props): ReactNode {
   const { run, startRun, cancelRun } = useStatementRun(entry.id, review);
   const [isEditing, setIsEditing] = useState(false);
   const saveSql = (sql: string): void => editSql(entry.id, sql);
-  const isPastChange = entry.status === 'ran' && review.kind !== 'read';
+  const isRead = review.kind === 'read';
+  const isPastChange = entry.status === 'ran' && !isRead;
+  // A read can change nothing, so it may also run after a failed verification.
+  const canRun = isRead ? !verification.isLoading : verification.isSuccess;
+  const isProblemShown = !run || (!isRead && run.status === 'failed');
 
   return (
     <>
@@ -63,7 +67,7 @@ export function StatementCard({ entry }: Props): ReactNode {
         <View className="rounded-control bg-code px-3.5 py-2.5">
           <SqlText sql={review.sql} sqlMode={sqlMode} />
         </View>
-        {!run && (
+        {isProblemShown && (
           <StatementProblem
             review={review}
             verification={verification}
@@ -98,7 +102,7 @@ export function StatementCard({ entry }: Props): ReactNode {
                 <RunButton
                   check={review}
                   isPrimary={!verification.isError && !isPastChange}
-                  isVerifying={verification.isLoading}
+                  isDisabled={!canRun}
                   onRun={startRun}
                 />
               )}

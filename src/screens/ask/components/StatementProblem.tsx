@@ -46,12 +46,14 @@ export function StatementProblem({
     );
   }
   if (hasErrorCode(error, 'serverError')) {
+    const retryAction = { label: t('ask.sql.checkAgain'), onPress: refetch };
     return (
       <Banner
         icon={CircleAlert}
         tone="danger"
         title={t('ask.sql.rejected')}
         detail={error.details.serverMessage}
+        action={review.kind === 'read' ? undefined : retryAction}
       />
     );
   }

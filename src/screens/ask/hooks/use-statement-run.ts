@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
+import { describeChange } from '../../../ask/describe-result';
 import { describeError } from '../../../connections/describe-error';
 import type { StatementCheck } from '../../../sql/check-statement';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../../stores/ask-run-store';
 import { useToastStore } from '../../../stores/toast-store';
 import { useWorkspaceStore } from '../../../stores/workspace-store';
-import { describeChange } from '../../../ask/describe-result';
 import { useAskStore } from './use-ask-store';
 
 interface StatementRunControls {
