@@ -12,6 +12,17 @@ const colors = Object.fromEntries(
 module.exports = {
   content: ['./App.tsx', './src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // NativeWind drops Tailwind's own tabular-nums on a device.
+  corePlugins: { fontVariantNumeric: false },
+  plugins: [
+    ({ addUtilities }) =>
+      addUtilities({
+        '.tabular-nums': {
+          'font-variant': 'tabular-nums',
+          '-rn-font-variant': 'tabular-nums',
+        },
+      }),
+  ],
   theme: {
     extend: {
       colors,
