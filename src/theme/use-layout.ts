@@ -10,8 +10,9 @@ interface Layout {
   isWide: boolean;
 }
 
-/** Chooses by window width, so that Split View and rotation work. */
+/** Chooses by window size, so that Split View and rotation work. A phone in landscape is too low for the sidebar. */
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
-  return { isTablet: width >= 768, isWide: width >= 1100 };
+  const { width, height } = useWindowDimensions();
+  const isTablet = width >= 768 && height >= 500;
+  return { isTablet, isWide: isTablet && width >= 1100 };
 }
