@@ -55,6 +55,10 @@ SELECT seq, 1 + FLOOR(POW(RAND(3), 1.35) * 480),
   ELT(1 + FLOOR(RAND(6) * 16), 'Leave at dock 2', 'Gift wrap', 'Call on arrival', 'Whole bean only', 'Deliver before 9')
 FROM seq_1_to_16000;
 
+-- Cafés order mostly on weekdays.
+UPDATE orders SET created_at = created_at - INTERVAL (2 + CRC32(id) % 4) DAY
+WHERE WEEKDAY(created_at) >= 5 AND id % 3 > 0 AND status <> 'pending';
+
 INSERT INTO order_items (order_id, product_id, quantity, unit_price)
 SELECT orders.id, products.id, 1 + CRC32(MD5(orders.id * 7 + line.seq)) % 6, products.price
 FROM orders
