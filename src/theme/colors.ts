@@ -45,6 +45,15 @@ const light: Palette = {
 export const PALETTES = { dark, light };
 export type ColorScheme = keyof typeof PALETTES;
 
+/** The workspace draws the app's mark in the colour of the open connection. */
+export const MARK_COLORS = {
+  blue: '#0A6FE0',
+  green: '#1E8E3E',
+  orange: '#C75B00',
+  red: '#D70015',
+  purple: '#6B3FC9',
+};
+
 export const SERIES_COLORS = [
   '#3D9BFF',
   '#2FC4A5',

@@ -35,7 +35,7 @@ export function DatabaseSwitcher({
   children,
   className = '',
 }: Props): ReactNode {
-  const { name } = useOpenConnection();
+  const { name, color } = useOpenConnection();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Pressable
@@ -44,7 +44,7 @@ export function DatabaseSwitcher({
       onPress={() => setIsOpen(true)}
       className={`min-h-11 flex-row items-center gap-2.5 active:opacity-60 ${className}`}
     >
-      <AppMark size={36} />
+      <AppMark size={36} color={color} />
       <View className="shrink grow">
         <Text variant="headline" numberOfLines={1}>
           {name}
