@@ -44,7 +44,7 @@ export function buildLargeScript(tableCount) {
     .join('\n');
 }
 
-export class ErdPage {
+class ErdPage {
   constructor(private readonly app: AppPage) {}
 
   get canvas() {

@@ -3,8 +3,8 @@ import type { Point, Rect, Size } from './geometry';
 import type { Scene } from './scene';
 
 export const MAX_SCALE = 2;
-/** Below this scale a box is too small for its name. */
-export const MIN_NAMES_SCALE = 0.25;
+/** A diagram that needs a smaller scale to fit has that as its minimum. */
+const DEFAULT_MIN_SCALE = 0.25;
 const ZOOM_STEPS = [0.02, 0.05, 0.1, 0.15, 0.25, 0.4, 0.6, 0.8, 1, 1.25, 1.5];
 /** A zoom button skips a step that is closer than this to the current scale. */
 const MIN_STEP_RATIO = 1.05;
@@ -22,7 +22,7 @@ export interface Camera extends Point {
   scale: number;
 }
 
-export type Interval = [min: number, max: number];
+type Interval = [min: number, max: number];
 
 export function toDiagramPoint(camera: Camera, point: Point): Point {
   'worklet';
@@ -123,7 +123,7 @@ export function getInitialCamera(scene: Scene, viewport: Size): Camera {
 }
 
 export function getMinScale(bounds: Rect, viewport: Size): number {
-  return Math.min(fitCamera(bounds, viewport).scale, MIN_NAMES_SCALE);
+  return Math.min(fitCamera(bounds, viewport).scale, DEFAULT_MIN_SCALE);
 }
 
 export function getLargerScale(scale: number): number {

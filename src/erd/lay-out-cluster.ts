@@ -1,5 +1,6 @@
 import { Graph, layout } from '@dagrejs/dagre';
-import { cloneDeep, uniq } from 'es-toolkit';
+import { group } from 'd3-array';
+import { cloneDeep, sortBy, sumBy } from 'es-toolkit';
 import { BOX_GAP, BOX_WIDTH, getBoxHeight, getFrame, type Frame } from './box';
 import type { Diagram } from './diagram';
 import { getBounds, type Rect } from './geometry';
@@ -57,21 +58,29 @@ function runDagre({ boxes, relationships }: Diagram): Frame[] {
   });
 }
 
+function getStackHeight(frames: Frame[]): number {
+  return sumBy(frames, ({ height }) => height + BOX_GAP) - BOX_GAP;
+}
+
+/** dagre leaves room for lines to bend around boxes. Ours do not, so the gaps shrink until one column has none to spare. */
 export function layOutCluster(cluster: Diagram): Block {
   const frames =
     cluster.boxes.length > 1
       ? runDagre(cluster)
       : cluster.boxes.map(box => getFrame(box, { x: 0, y: 0 }));
   const bounds = getBounds(frames);
-  const columnXs = uniq(frames.map(({ x }) => x)).sort((a, b) => a - b);
-  return {
-    cells: frames.map(({ id, x, y, height }) => ({
-      id,
-      columnIndex: columnXs.indexOf(x),
-      y: y - bounds.y,
-      height,
-    })),
-    columnCount: columnXs.length,
-    height: bounds.height,
-  };
+  const columns = [...group(sortBy(frames, ['x', 'y']), ({ x }) => x).values()];
+  const blockHeight = Math.max(...columns.map(getStackHeight));
+
+  const cells = columns.flatMap((column, columnIndex) => {
+    const stackHeight = getStackHeight(column);
+    const gapRatio =
+      (blockHeight - stackHeight) / Math.max(bounds.height - stackHeight, 1);
+    return column.map(({ id, y, height }, rowIndex) => {
+      const minY = getStackHeight(column.slice(0, rowIndex)) + BOX_GAP;
+      const extraY = (y - bounds.y - minY) * gapRatio;
+      return { id, columnIndex, y: minY + Math.round(extraY), height };
+    });
+  });
+  return { cells, columnCount: columns.length, height: blockHeight };
 }

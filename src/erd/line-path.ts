@@ -1,10 +1,11 @@
 import { BOX_GAP, type Frame } from './box';
-import { MIN_NAMES_SCALE, type Camera } from './camera';
+import type { Camera } from './camera';
 import type { Point } from './geometry';
 import type { Line } from './scene';
 
 /** The straight part at each end of a line, which carries its cardinality mark. */
 const END_LENGTH = BOX_GAP / 2;
+const MIN_MARKS_SCALE = 0.25;
 const MARK_LENGTH = 9;
 const MARK_HALF_HEIGHT = 5;
 const CIRCLE_RADIUS = 3.5;
@@ -116,7 +117,7 @@ export function buildLinePath(line: Line, camera: Camera): string {
   'worklet';
   const from = getLineEnd(line.parent, line.parentOffset, line.child, camera);
   const to = getLineEnd(line.child, line.childOffset, line.parent, camera);
-  const hasMarks = camera.scale >= MIN_NAMES_SCALE;
+  const hasMarks = camera.scale >= MIN_MARKS_SCALE;
   const distance = hasMarks ? END_LENGTH : 0;
   const path =
     from.scaleX === to.scaleX

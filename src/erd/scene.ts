@@ -11,8 +11,9 @@ import {
 } from './box';
 import type { Diagram, Relationship } from './diagram';
 import { getBounds, isIntersecting, type Rect } from './geometry';
+import { getMinNamesScale } from './render-window';
 
-export interface PositionedBox {
+interface PositionedBox {
   box: Box;
   frame: Frame;
 }
@@ -33,6 +34,8 @@ export interface Scene {
   /** Shortest first. */
   lines: Line[];
   bounds: Rect;
+  /** Below this scale the boxes are outlines, without names. */
+  minNamesScale: number;
 }
 
 /** Returns the height that is free for each frame that reaches into one beneath it. */
@@ -124,5 +127,11 @@ export function buildScene(
     }),
   ).sort((first, second) => getLineLength(first) - getLineLength(second));
   const frames = [...boxesById.values()].map(({ frame }) => frame);
-  return { boxesById, frames, lines, bounds: getBounds(frames) };
+  return {
+    boxesById,
+    frames,
+    lines,
+    bounds: getBounds(frames),
+    minNamesScale: getMinNamesScale(frames.length),
+  };
 }

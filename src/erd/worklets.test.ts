@@ -34,7 +34,7 @@ function copyToRuntime(value) {
 it.each([
   ['zoomCamera', zoomCamera, [camera, { x: 5, y: 5 }, 2]],
   ['getPanLimits', getPanLimits, [bounds, viewport, 1]],
-  ['getRenderWindow', getRenderWindow, [camera, viewport]],
+  ['getRenderWindow', getRenderWindow, [camera, viewport, 0.25]],
   ['buildDotsPath', buildDotsPath, [camera, viewport]],
   ['buildLinePaths', buildLinePaths, [lines, 'posts', state]],
   ['buildOutlinesPath', buildOutlinesPath, [frames, state]],

@@ -29,7 +29,7 @@ interface Props {
 /** Draws the surface and, above it, the selected box and the boxes that are in or near the view. */
 export function SceneView({ onBoxAction, ...surfaceProps }: Props): ReactNode {
   const { scene, viewport, camera, touch, selectedId } = surfaceProps;
-  const renderWindow = useRenderWindow(camera, viewport);
+  const renderWindow = useRenderWindow(camera, viewport, scene.minNamesScale);
   const cameraState = camera.state;
   const cameraStyle = useAnimatedStyle(() => {
     const { x, y, scale } = cameraState.value;

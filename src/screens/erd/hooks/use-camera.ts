@@ -50,13 +50,14 @@ export function useCamera(scene: Scene, viewport: Size): AnimatedCamera {
 export function useRenderWindow(
   { state, initialState }: AnimatedCamera,
   viewport: Size,
+  minNamesScale: number,
 ): RenderWindow {
   const [renderWindow, setRenderWindow] = useState(() =>
-    getRenderWindow(initialState, viewport),
+    getRenderWindow(initialState, viewport, minNamesScale),
   );
   const sentWindow = useSharedValue(JSON.stringify(renderWindow));
   useAnimatedReaction(
-    () => getRenderWindow(state.value, viewport),
+    () => getRenderWindow(state.value, viewport, minNamesScale),
     nextWindow => {
       const json = JSON.stringify(nextWindow);
       if (json !== sentWindow.value) {

@@ -13,7 +13,6 @@ import {
   getMinScale,
   getPanLimits,
   MAX_SCALE,
-  MIN_NAMES_SCALE,
   toDiagramPoint,
   zoomCamera,
 } from '../../../erd/camera';
@@ -47,7 +46,7 @@ interface Options {
  * Boxes are hit-tested by their frames, so no touch depends on a box's view being mounted.
  */
 export function useCanvasGesture({
-  scene: { frames, bounds },
+  scene: { frames, bounds, minNamesScale },
   viewport,
   camera,
   onOpen,
@@ -63,7 +62,7 @@ export function useCanvasGesture({
 
   function findFrame(point: Point): Frame | null {
     'worklet';
-    if (camera.scale.value < MIN_NAMES_SCALE) {
+    if (camera.scale.value < minNamesScale) {
       return null;
     }
     const { x, y } = toDiagramPoint(camera.state.value, point);
@@ -159,7 +158,7 @@ export function useCanvasGesture({
       const frame = findFrame(event);
       if (frame) {
         scheduleOnRN(onOpen, frame.id);
-      } else if (camera.scale.value < MIN_NAMES_SCALE) {
+      } else if (camera.scale.value < minNamesScale) {
         animateCamera(
           camera,
           zoomCamera(camera.state.value, event, TAP_ZOOM_SCALE),
