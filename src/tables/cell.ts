@@ -4,7 +4,7 @@ import type { CellValue } from '../database/query';
 export const MAX_CELL_CHARACTER_COUNT = 1000;
 
 /** What a page holds of a large value that stayed on the server. */
-export type PartialValue =
+type PartialValue =
   | { type: 'text'; byteCount: number; prefix: string }
   | { type: 'binary'; byteCount: number };
 

@@ -7,7 +7,7 @@ export type RowChange =
   | { type: 'delete'; tableName: string }
   | { type: 'update'; tableName: string; columnNames: string[] };
 
-export interface Cascade {
+interface Cascade {
   tableName: string;
   /** `unknown` if the account may not read the foreign key's referential action. */
   effect: 'delete' | 'update' | 'setNull' | 'unknown';

@@ -6,7 +6,7 @@ export interface QualifiedTable extends Table {
   database: string;
 }
 
-export type ReadOnlyReason = 'connection' | 'view' | 'noPrimaryKey';
+type ReadOnlyReason = 'connection' | 'view' | 'noPrimaryKey';
 
 export function findTable(
   { database, tables }: DatabaseSchema,

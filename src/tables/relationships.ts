@@ -7,7 +7,7 @@ import { getStoredValue, type RowKey, type TableRow } from './table-row';
 
 export type SchemaTables = Pick<DatabaseSchema, 'database' | 'tables'>;
 
-export interface ReferencingKey {
+interface ReferencingKey {
   /** The child table, which declares `foreignKey`. */
   table: QualifiedTable;
   foreignKey: ForeignKey;

@@ -6,7 +6,7 @@ import { parseValue } from './parse-value';
 import type { RowKey } from './table-row';
 import type { Comparison } from './value-conditions';
 
-export type FilterOperator =
+type FilterOperator =
   | Comparison
   | 'contains'
   | 'startsWith'
