@@ -98,7 +98,7 @@ test('ask: writes and DDL', async ({
 
   await app.getButton('Cancel').click();
   await ask.editSql('DELETE FROM orders WHERE totl = 0');
-  await captureWhenShown('Check again', 'write-rejected');
+  await captureWhenShown('Recheck', 'write-rejected');
 
   await ask.editSql("INSERT INTO categories (id, name)\nVALUES (1, 'Tea')");
   await ask.pressRun();

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { t } from '../../i18n';
 import { straightenKeystroke } from '../../sql/straighten-keystroke';
 import { TextField, type TextFieldProps } from '../TextField';
 import { HighlightedSql, MAX_HIGHLIGHTED_LENGTH } from './HighlightedSql';
 
-const styles = StyleSheet.create({
-  // Android reads 'transparent' as "no colour set" and draws the default colour.
-  invisibleText: { color: '#ffffff00' },
-  overlay: { pointerEvents: 'none' },
-});
+/** Android reads 'transparent' as "no colour set", and would draw the default colour. */
+const INVISIBLE_COLOR = '#ffffff00';
 
 interface Props
   extends Pick<TextFieldProps, 'autoFocus' | 'onBlur' | 'placeholder' | 'ref'> {
@@ -54,12 +51,16 @@ export function SqlEditor({
           smartInsertDelete={false}
           disableFullscreenUI
           className="absolute inset-0 px-4 py-3 leading-5 caret-link"
-          style={isHighlighted ? styles.invisibleText : undefined}
+          style={isHighlighted ? { color: INVISIBLE_COLOR } : undefined}
           {...inputProps}
         />
         {isHighlighted && (
           // The bottom padding has room for a new line, which the input gets before the copy does.
-          <View aria-hidden className="px-4 pb-8 pt-3" style={styles.overlay}>
+          <View
+            aria-hidden
+            className="px-4 pb-8 pt-3"
+            style={{ pointerEvents: 'none' }}
+          >
             {/* The space gives an empty last line its height. */}
             <HighlightedSql sql={`${value} `} sqlMode={sqlMode} />
           </View>

@@ -14,7 +14,7 @@ export const statement = {
     tooLong: 'The statement is too long',
     maxLength: 'It can have up to {{maxLength, number}} characters.',
     rejected: 'The database can’t run this',
-    checkAgain: 'Check again',
+    recheck: 'Recheck',
     hint: 'Your own SQL is free and goes only to your database. Nothing runs until you tap Run.',
   },
   badges: {

@@ -22,6 +22,14 @@ it('highlights SQL as it is typed', async () => {
   expect(new Set(colors).size).toBe(3);
 });
 
+it('hides the text of the input beneath the highlighting', async () => {
+  await renderAsk();
+
+  await pressButton('Write SQL');
+
+  expect(getTextColor(screen.getByLabelText('SQL'))).toBe('#ffffff00');
+});
+
 it('keeps the text of the input visible if it is too long to highlight', async () => {
   await renderAsk();
   const visibleColor = getTextColor(screen.getByLabelText('Question'));

@@ -41,11 +41,11 @@ describe.each([DELETE_SQL, 'DROP TABLE request_log'])(
       expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled();
     });
 
-    it('Run is enabled once "Check again" passes', async () => {
+    it('Run is enabled once "Recheck" passes', async () => {
       const prepareStatement = await writeRejectedSql();
       prepareStatement.mockRestore();
 
-      await pressButton('Check again');
+      await pressButton('Recheck');
 
       expect(
         await screen.findByRole('button', { name: 'Run', disabled: false }),

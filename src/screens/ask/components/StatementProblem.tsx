@@ -46,7 +46,7 @@ export function StatementProblem({
     );
   }
   if (hasErrorCode(error, 'serverError')) {
-    const retryAction = { label: t('ask.sql.checkAgain'), onPress: refetch };
+    const retryAction = { label: t('ask.sql.recheck'), onPress: refetch };
     return (
       <Banner
         icon={CircleAlert}
