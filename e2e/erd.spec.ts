@@ -167,6 +167,16 @@ test.describe('two linked tables', () => {
     expect(await erd.getPosition('books')).toEqual(position);
   });
 
+  test('rotating the tablet keeps both boxes in view', async ({
+    erd,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 834, height: 1194 });
+
+    await expect(erd.getBox('books')).toBeInViewport({ ratio: 1 });
+    await expect(erd.getBox('authors')).toBeInViewport({ ratio: 1 });
+  });
+
   test('Fit brings every box into view', async ({ app, erd, page }) => {
     await erd.startDrag({ x: 1150, y: 150 }, { x: -700, y: 0 });
     await page.mouse.up();

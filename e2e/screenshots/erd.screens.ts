@@ -66,6 +66,32 @@ test('an empty database, then every kind of key', async ({
   await captureScreen('erd-keys-selected');
 });
 
+test('a schema that is slow, then fails', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  let releaseQuery;
+  const released = new Promise(resolve => (releaseQuery = resolve));
+  await page.routeWebSocket('**/bridge', client => {
+    const server = client.connectToServer();
+    client.onMessage(async message => {
+      if (message.includes('REFERENTIAL_CONSTRAINTS')) {
+        await released;
+      }
+      server.send(message.replace('REFERENTIAL_CONSTRAINTS', 'MISSING'));
+    });
+  });
+
+  await app.openWorkspace('ERD');
+  await expect(app.getText('Reading the tables…')).toBeVisible();
+  await captureScreen('erd-loading');
+
+  releaseQuery();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('erd-error');
+});
+
 test('500 tables', async ({ app, erd, createDatabase, captureScreen }) => {
   const database = await createDatabase(buildLargeScript(500));
   await erd.openDiagram({ database: database.name });

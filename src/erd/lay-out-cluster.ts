@@ -31,7 +31,8 @@ function runDagre({ boxes, relationships }: Diagram): Frame[] {
   graph.setGraph({ rankdir: 'LR', nodesep: BOX_GAP, edgesep: 8 });
   // dagre keys plain objects by node name, so a table named "constructor" needs a prefix.
   const getNodeName = (id: string): string => `box:${id}`;
-  for (const box of boxes) {
+  // dagre breaks ties by insertion order, so sorting lists siblings by name.
+  for (const box of sortBy(boxes, ['id'])) {
     graph.setNode(getNodeName(box.id), {
       width: BOX_WIDTH,
       height: getBoxHeight(box),
@@ -41,7 +42,7 @@ function runDagre({ boxes, relationships }: Diagram): Frame[] {
   // Longer edges spread a parent's many leaves over several columns instead of one tall one.
   const degrees = countDegrees(relationships);
   const leafCounts = new Map<string, number>();
-  for (const { parentId, childId } of relationships) {
+  for (const { parentId, childId } of sortBy(relationships, ['childId'])) {
     let minlen = 1;
     if (degrees.get(childId) === 1) {
       const leafCount = (leafCounts.get(parentId) ?? 0) + 1;

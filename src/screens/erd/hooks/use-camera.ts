@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   useAnimatedReaction,
   useDerivedValue,
@@ -41,6 +41,18 @@ export function useCamera(scene: Scene, viewport: Size): AnimatedCamera {
     y: y.value,
     scale: scale.value,
   }));
+
+  // Rotation keeps the centre in view. A banner or the keyboard changes only the height and moves nothing.
+  const previousViewport = useRef(viewport);
+  useEffect(() => {
+    const { width, height } = previousViewport.current;
+    previousViewport.current = viewport;
+    if (width !== viewport.width) {
+      x.set(x.get() + (viewport.width - width) / 2);
+      y.set(y.get() + (viewport.height - height) / 2);
+    }
+  }, [viewport, x, y]);
+
   return useMemo(
     () => ({ x, y, scale, state, initialState }),
     [x, y, scale, state, initialState],
