@@ -8,10 +8,13 @@ const { Charsets, Types } = mysql;
 const UNSIGNED_FLAG = 32;
 const ZEROFILL_FLAG = 64;
 const BINARY_FLAG = 128;
+const UNSIGNED_DECIMAL = /^(0|[1-9]\d*)$/;
 
 /** The fields of mysql2's column definition that decoding needs. */
 export interface ColumnDefinition {
   name: string;
+  /** The database of a table's column. Empty for an expression. */
+  schema: string;
   columnType: number;
   columnLength: number;
   characterSet: number;
@@ -68,19 +71,33 @@ function decodeBytes(bytes: Buffer): Uint8Array {
   return new Uint8Array(bytes);
 }
 
+function readBitValue(bytes: Buffer): bigint {
+  return BigInt(`0x0${bytes.toString('hex')}`);
+}
+
 /**
- * A stored BIT arrives as bytes, but some expressions of one, such as COALESCE, arrive as decimal digits.
- * MariaDB marks expressions with BINARY_FLAG. On MySQL, digits show by not fitting the column.
+ * A BIT expression arrives as big-endian bytes or as decimal digits, with the same metadata.
+ * A value that could be more than one number, such as 0x35 ("5" or 53) in a BIT(8), is returned as bytes.
  */
-function decodeBits(bytes: Buffer, column: ColumnDefinition): string {
-  const value = BigInt(`0x0${bytes.toString('hex')}`);
-  const isStoredForm =
-    !hasFlag(column, BINARY_FLAG) &&
-    bytes.length === Math.ceil(column.columnLength / 8) &&
-    value === BigInt.asUintN(column.columnLength, value);
-  return !isStoredForm && /^\d+$/.test(decodeText(bytes))
-    ? decodeText(bytes)
-    : value.toString();
+function decodeBitExpression(
+  bytes: Buffer,
+  column: ColumnDefinition,
+): CellValue {
+  const bitCount = column.columnLength;
+  const isInRange = (value: bigint): boolean =>
+    value === BigInt.asUintN(bitCount, value);
+  const text = decodeText(bytes);
+  const bitValue = readBitValue(bytes);
+  if (UNSIGNED_DECIMAL.test(text) && isInRange(BigInt(text))) {
+    // Only MariaDB sets BINARY_FLAG, and it pads bytes to the column's width.
+    const hasValidByteCount =
+      !hasFlag(column, BINARY_FLAG) || bytes.length === Math.ceil(bitCount / 8);
+    return hasValidByteCount && isInRange(bitValue) ? decodeBytes(bytes) : text;
+  }
+  // MySQL's IF and CASE convert the bytes from latin1 to UTF-8.
+  const mayBeTranscoded =
+    text.length < bytes.length && Buffer.from(text).equals(bytes);
+  return mayBeTranscoded ? decodeBytes(bytes) : bitValue.toString();
 }
 
 function decodeUnsignedInteger(bytes: Buffer): string {
@@ -138,7 +155,9 @@ export function createCellDecoder(
   protocol: Protocol,
 ): CellDecoder {
   if (column.columnType === Types.BIT) {
-    return bytes => decodeBits(bytes, column);
+    return column.schema
+      ? bytes => readBitValue(bytes).toString()
+      : bytes => decodeBitExpression(bytes, column);
   }
   if (getColumnKind(column) === 'binary') {
     return decodeBytes;
