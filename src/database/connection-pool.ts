@@ -1,5 +1,7 @@
 import { runSessionStatement, type Connector } from './connector';
+import type { ServerInfo } from './database-session';
 import type { ServerVersion } from './db-driver';
+import { readServerInfo } from './server-info';
 import { createClosedError } from './session-errors';
 import { buildSetupSql } from './session-settings';
 
@@ -7,7 +9,7 @@ const MAX_CONNECTION_COUNT = 4;
 
 export interface PooledConnection {
   handle: string;
-  server: ServerVersion;
+  server: ServerInfo;
 }
 
 interface Waiter {
@@ -61,7 +63,7 @@ export class ConnectionPool {
   /** Restores the read-only state in the background, then releases. Discards the connection if that fails. */
   resetAndRelease(connection: PooledConnection): void {
     if (this.busyHandles.has(connection.handle)) {
-      this.applySettings(connection).then(
+      this.applySettings(connection.handle, connection.server).then(
         () => this.release(connection),
         () => this.discard(connection.handle),
       );
@@ -134,10 +136,11 @@ export class ConnectionPool {
     const handle = this.connector.createHandle();
     this.openingHandles.add(handle);
     try {
-      const server = await this.connector.connect(handle, () =>
+      const version = await this.connector.connect(handle, () =>
         this.discard(handle),
       );
-      await this.applySettings({ handle, server });
+      await this.applySettings(handle, version);
+      const server = await readServerInfo(this.connector, handle, version);
       this.openingHandles.delete(handle);
       this.assignConnection({ handle, server });
     } catch (error) {
@@ -151,9 +154,11 @@ export class ConnectionPool {
     }
   }
 
-  private async applySettings(connection: PooledConnection): Promise<void> {
-    const sql = buildSetupSql(connection.server);
-    await runSessionStatement(this.connector, connection.handle, sql);
+  private async applySettings(
+    handle: string,
+    version: ServerVersion,
+  ): Promise<void> {
+    await runSessionStatement(this.connector, handle, buildSetupSql(version));
   }
 
   private rejectWaiters(error: unknown): void {

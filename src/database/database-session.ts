@@ -10,6 +10,8 @@ export interface ServerInfo extends ServerVersion {
   sqlMode: string;
   /** The zone in which TIMESTAMP values are read and written. */
   timeZone: string;
+  /** Differs between servers, and after a restart. A thread id is valid only within one identity. */
+  identity: string;
 }
 
 /**

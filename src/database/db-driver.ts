@@ -47,7 +47,7 @@ export interface DbDriver {
   /** Prepares `sql` on the server and closes the statement. Nothing is executed. */
   prepareStatement(handle: string, sql: string): Promise<void>;
   /**
-   * Sends KILL QUERY for `handle` over `controlHandle`, if that connection sees the statement running,
+   * Sends KILL QUERY for `handle` over `controlHandle`, which must be connected to the same server,
    * then closes `handle`. The interrupted `runQuery` rejects with `queryCancelled`, which has an
    * `errorNumber` if the server confirmed that the statement failed. A write that finished first resolves.
    */

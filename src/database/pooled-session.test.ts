@@ -277,4 +277,15 @@ describe('a connection that has died silently', () => {
 
     expect(driver.preparedStatements).toEqual([READ.sql]);
   });
+
+  it('fails verifying a write after 15 s', async () => {
+    driver.prepareStatement.mockReturnValueOnce(new Promise(() => {}));
+    const { outcome } = await startStatement(
+      session.verifyStatement(WRITE.sql, 'write'),
+    );
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await outcome).toMatchObject({ code: 'connectionLost' });
+  });
 });

@@ -5,7 +5,6 @@ import { DatabaseError } from './database-error';
 import type { DatabaseSession, ServerInfo } from './database-session';
 import { rejectOnAbort, rejectOnTimeout } from './interrupt-promise';
 import type { QueryRequest, QueryResult } from './query';
-import { readServerInfo } from './server-info';
 import {
   convertWriteError,
   createCancelledError,
@@ -59,19 +58,15 @@ export class PooledSession implements DatabaseSession {
     { database, isReadOnly, signal, onLost }: SessionOptions,
   ): Promise<PooledSession> {
     const pool = new ConnectionPool(connector);
-    const serverInfo = pool.acquire().then(async connection => {
-      const { handle, server } = connection;
-      const info = await readServerInfo(connector, handle, server);
-      pool.release(connection);
-      return info;
-    });
     try {
-      const server = await rejectOnAbort(
-        serverInfo,
+      const connection = await rejectOnAbort(
+        pool.acquire(),
         signal,
         createConnectCancelledError,
       );
+      pool.release(connection);
       pool.onUnavailable = onLost;
+      const { server } = connection;
       return new PooledSession(connector, pool, server, database, isReadOnly);
     } catch (error) {
       await pool.close();
@@ -95,7 +90,7 @@ export class PooledSession implements DatabaseSession {
     let isSent = false;
     const outcome = this.runWithWriteAccess(connection => {
       isSent = !signal?.aborted;
-      return this.runner.runStatement(connection.handle, request, signal);
+      return this.runner.runStatement(connection, request, signal);
     }).catch(error =>
       Promise.reject(isSent ? convertWriteError(error) : error),
     );
@@ -107,19 +102,21 @@ export class PooledSession implements DatabaseSession {
 
   async verifyStatement(sql: string, access: 'read' | 'write'): Promise<void> {
     const prepareStatement = ({ handle }: PooledConnection): Promise<void> =>
-      this.connector.driver.prepareStatement(handle, sql);
+      rejectOnTimeout(
+        this.connector.driver.prepareStatement(handle, sql),
+        PREPARE_TIMEOUT_MS,
+        () => {
+          void this.pool.discard(handle);
+          return createLostError(
+            `PREPARE exceeded timeoutMs=${PREPARE_TIMEOUT_MS}`,
+          );
+        },
+      );
     if (access === 'write') {
       return this.runWithWriteAccess(prepareStatement);
     }
     return this.retryIfStale(connection =>
-      rejectOnTimeout(
-        prepareStatement(connection).finally(() =>
-          this.pool.release(connection),
-        ),
-        PREPARE_TIMEOUT_MS,
-        () =>
-          createLostError(`PREPARE exceeded timeoutMs=${PREPARE_TIMEOUT_MS}`),
-      ),
+      prepareStatement(connection).finally(() => this.pool.release(connection)),
     );
   }
 
@@ -160,7 +157,7 @@ export class PooledSession implements DatabaseSession {
     signal?.addEventListener('abort', abortRead);
     const result = this.retryIfStale(connection =>
       this.runner
-        .runStatement(connection.handle, request, read.signal)
+        .runStatement(connection, request, read.signal)
         .finally(() =>
           needsReset
             ? this.pool.resetAndRelease(connection)

@@ -2,8 +2,11 @@ import { runSessionStatement, type Connector } from './connector';
 import type { ServerInfo } from './database-session';
 import type { ServerVersion } from './db-driver';
 
-export const SERVER_SETTINGS_SQL =
-  'SELECT @@session.sql_mode, @@session.time_zone, @@system_time_zone';
+/** The upper bits of UUID_SHORT() are the server's start time. Only MySQL has @@server_uuid. */
+const SERVER_IDENTITY_SQL =
+  "CONCAT_WS(' ', @@hostname, @@port, @@server_id, UUID_SHORT() >> 24 /*!50700 , @@server_uuid */)";
+
+export const SERVER_INFO_SQL = `SELECT @@session.sql_mode, @@session.time_zone, @@system_time_zone, ${SERVER_IDENTITY_SQL}`;
 
 export async function readServerInfo(
   connector: Connector,
@@ -13,13 +16,14 @@ export async function readServerInfo(
   const { rows } = await runSessionStatement(
     connector,
     handle,
-    SERVER_SETTINGS_SQL,
+    SERVER_INFO_SQL,
   );
-  const [sqlMode, sessionZone, systemZone] = rows[0] as [
+  const [sqlMode, sessionZone, systemZone, identity] = rows[0] as [
+    string,
     string,
     string,
     string,
   ];
   const timeZone = sessionZone === 'SYSTEM' ? systemZone : sessionZone;
-  return { ...version, sqlMode, timeZone };
+  return { ...version, sqlMode, timeZone, identity };
 }

@@ -1,8 +1,9 @@
 import { noop } from 'es-toolkit';
-import type { ConnectionPool } from './connection-pool';
+import type { ConnectionPool, PooledConnection } from './connection-pool';
 import type { Connector } from './connector';
 import { rejectOnTimeout } from './interrupt-promise';
 import type { QueryRequest, QueryResult } from './query';
+import { readServerInfo } from './server-info';
 import { createCancelledError, createClosedError } from './session-errors';
 
 /** How long closing waits for KILL statements that are under way. */
@@ -20,22 +21,23 @@ export class StatementRunner {
 
   /** Settles with the statement's own outcome, which can be success even after `signal` is aborted. */
   async runStatement(
-    handle: string,
+    connection: PooledConnection,
     request: QueryRequest,
     signal?: AbortSignal,
   ): Promise<QueryResult> {
     if (signal?.aborted) {
       throw createCancelledError();
     }
+    const { handle } = connection;
     let isRunning = true;
-    const handleAbort = (): void => this.startKill(handle, () => isRunning);
+    const handleAbort = (): void => this.startKill(connection, () => isRunning);
     signal?.addEventListener('abort', handleAbort);
     try {
       const result = await this.connector.driver.runQuery(handle, request);
       if (result.isCapped) {
         // The server notices a closed socket only when it next sends rows.
         this.pool.remove(handle);
-        this.startKill(handle, () => true);
+        this.startKill(connection, () => true);
       }
       return result;
     } finally {
@@ -56,11 +58,14 @@ export class StatementRunner {
     );
   }
 
-  private startKill(handle: string, isRunning: () => boolean): void {
+  private startKill(
+    connection: PooledConnection,
+    isRunning: () => boolean,
+  ): void {
     const controlHandle = this.connector.createHandle();
     this.pendingKills.set(
       controlHandle,
-      this.killStatement(handle, controlHandle, isRunning).finally(() =>
+      this.killStatement(connection, controlHandle, isRunning).finally(() =>
         this.pendingKills.delete(controlHandle),
       ),
     );
@@ -68,16 +73,20 @@ export class StatementRunner {
 
   /** If KILL cannot be sent, closing the connection still ends the wait for the statement. */
   private async killStatement(
-    handle: string,
+    { handle, server }: PooledConnection,
     controlHandle: string,
     isRunning: () => boolean,
   ): Promise<void> {
     const { driver } = this.connector;
-    const server = await this.connector.connect(controlHandle).catch(noop);
+    const controlServer = await this.connector
+      .connect(controlHandle)
+      .then(version => readServerInfo(this.connector, controlHandle, version))
+      .catch(() => null);
     if (isRunning()) {
       // The connection is never reused, so a late KILL cannot hit another statement.
       this.pool.remove(handle);
-      if (server) {
+      // Behind a load balancer or after a restart, the thread id can be another client's.
+      if (controlServer?.identity === server.identity) {
         await driver.cancelQuery(handle, controlHandle).catch(noop);
       }
       await driver.close(handle);

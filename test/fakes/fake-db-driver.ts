@@ -7,7 +7,7 @@ import type {
 import type { QueryRequest, QueryResult } from '../../src/database/query';
 import type { Table } from '../../src/database/schema';
 import { buildSchemaSql } from '../../src/database/schema-query';
-import { SERVER_SETTINGS_SQL } from '../../src/database/server-info';
+import { SERVER_INFO_SQL } from '../../src/database/server-info';
 import { SAMPLE_DATABASE, SAMPLE_TABLES } from './sample-schema';
 import { listSchemaRows } from './schema-rows';
 
@@ -177,8 +177,8 @@ export class FakeDbDriver implements DbDriver {
     if (/^(SET (NAMES|SESSION t\w+_read_only) |DO 1$)/.test(sql)) {
       return [];
     }
-    if (sql === SERVER_SETTINGS_SQL) {
-      return [[this.sqlMode, 'SYSTEM', this.timeZone]];
+    if (sql === SERVER_INFO_SQL) {
+      return [[this.sqlMode, 'SYSTEM', this.timeZone, 'fake-server']];
     }
     if (sql === 'SHOW DATABASES') {
       return this.databases.map(name => [name]);

@@ -20,7 +20,6 @@ function runCancellableCommand<Result>(
   const result = entry.connection.runCommand(command);
   entry.lastStatement = {
     threadId: entry.connection.threadId,
-    sentAt: Date.now(),
     completion: result.then(noop, noop),
   };
   return result.catch((error: DatabaseError) => {

@@ -7,6 +7,7 @@ export async function startFaultProxy(targetPort) {
   const clientChunks = [];
   let connectionCount = 0;
   let isStalled = false;
+  let currentTargetPort = targetPort;
 
   function relayData(source, destination) {
     source.on('data', chunk => isStalled || destination.write(chunk));
@@ -17,7 +18,7 @@ export async function startFaultProxy(targetPort) {
   const server = net.createServer({ noDelay: true }, client => {
     const target = net.connect({
       host: '127.0.0.1',
-      port: targetPort,
+      port: currentTargetPort,
       noDelay: true,
     });
     connectionCount += 1;
@@ -46,6 +47,10 @@ export async function startFaultProxy(targetPort) {
       isStalled = false;
     },
     dropConnections,
+    /** Sends later connections to `port`, as a load balancer can. */
+    setTargetPort(port) {
+      currentTargetPort = port;
+    },
     /** Writes `bytes` to every client as if the target had sent them. */
     sendToClients: bytes =>
       clientSockets.forEach(socket => socket.write(bytes)),

@@ -8,15 +8,13 @@ export function encodeMysqlPacket(sequenceNumber, payload) {
 }
 
 /** A greeting that offers protocol 4.1, plugin authentication and, optionally, TLS. */
-export function encodeMysqlGreeting({ hasTls = false, threadId = 1 } = {}) {
-  const threadIdBytes = Buffer.alloc(4);
-  threadIdBytes.writeUInt32LE(threadId);
+export function encodeMysqlGreeting({ hasTls = false } = {}) {
   const capabilities = hasTls ? '\x8f\x8a' : '\x8f\x82';
   return encodeMysqlPacket(
     0,
     [
       '\x0a8.0.0\0',
-      threadIdBytes.toString('latin1'),
+      '\x01\0\0\0', // Thread id
       'salt-one\0',
       capabilities,
       '\x2d\x02\0', // Collation and status
@@ -28,7 +26,8 @@ export function encodeMysqlGreeting({ hasTls = false, threadId = 1 } = {}) {
   );
 }
 
-export const MYSQL_LOGIN_OK = encodeMysqlPacket(2, '\0\0\0\x02\0\0\0');
+export const MYSQL_OK_PAYLOAD = '\0\0\0\x02\0\0\0';
+export const MYSQL_LOGIN_OK = encodeMysqlPacket(2, MYSQL_OK_PAYLOAD);
 
 /**
  * Starts a server on 127.0.0.1 for replies that a real one does not give. It sends `greeting`,

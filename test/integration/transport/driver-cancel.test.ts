@@ -1,11 +1,6 @@
 import { startFaultProxy } from '../support/fault-proxy';
 import { createTestDatabase, TEST_SERVERS } from '../support/test-databases';
-import {
-  encodeMysqlGreeting,
-  encodeMysqlPacket,
-  MYSQL_LOGIN_OK,
-  startScriptedServer,
-} from '../support/scripted-server';
+import { encodeMysqlPacket } from '../support/scripted-server';
 import { waitUntil } from '../support/wait-until';
 import {
   captureError,
@@ -164,30 +159,6 @@ describe.each(TEST_SERVERS)('$engine', server => {
       expect(await error).toMatchObject({ code: 'queryCancelled' });
       expect((await error).details).toEqual({});
     });
-  });
-
-  it("does not kill another client's thread when the control reaches another server", async () => {
-    const username = await createAccount(server, "BY ''");
-    const unrelatedQuery = await startSlowQuery(
-      server,
-      await connectDatabase(server, { username }),
-      'SELECT SLEEP(50)',
-    );
-    const greeting = encodeMysqlGreeting({
-      threadId: Number(unrelatedQuery.threadId),
-    });
-    const otherServer = await stopAfterTest(
-      startScriptedServer(greeting, [MYSQL_LOGIN_OK]),
-    );
-    const otherConnection = await connectDatabase(otherServer);
-    const error = captureError(
-      otherConnection.runQuery('SELECT * FROM orders'),
-    );
-
-    await driver.cancelQuery(otherConnection.handle, control.handle);
-
-    expect(await error).toMatchObject({ code: 'queryCancelled' });
-    expect(await countKillStatements()).toBe('0');
   });
 
   it('ends the wait even if the control connection is gone', async () => {
