@@ -307,5 +307,6 @@ test('Delete removes the connection and its local records', async ({
   await app.getButton('Delete connection').click();
 
   await expect(app.getText('Add your first database')).toBeVisible();
-  expect(JSON.stringify(await page.context().storageState())).not.toContain(id);
+  const storedText = JSON.stringify(await page.context().storageState());
+  expect(storedText.replace(`deleted-connection.${id}`, '')).not.toContain(id);
 });

@@ -1,10 +1,7 @@
 import { range } from 'es-toolkit';
 import type { BlockStoreEntry } from '../storage/block-store';
 import { decodeRecord, encodeRecord } from '../storage/record-format';
-import {
-  CONNECTION_FORMAT,
-  type ConnectionRecord,
-} from './connection-repository';
+import { CONNECTION_FORMAT, type ConnectionRecord } from './keystore-item';
 
 /** `<id>.<revision>.<chunk count>.<chunk index>`. The revision keeps chunks of different saves apart. */
 const KEY_PATTERN = /^(([^.]+)\.\d+\.(\d+))\.\d+$/;

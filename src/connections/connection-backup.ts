@@ -17,11 +17,10 @@ import {
   listConnections,
   updateConnection,
   type ConnectionListing,
-  type ConnectionRecord,
 } from './connection-repository';
+import type { ConnectionRecord } from './keystore-item';
 
 const MAX_ENTRY_COUNT = 16;
-const TOMBSTONE_PREFIX = 'deleted-connection.';
 
 function listIds(listing: ConnectionListing): string[] {
   return [
@@ -35,21 +34,6 @@ function filterChunks(
   connectionId: string | undefined,
 ): BlockStoreEntry[] {
   return entries.filter(entry => getChunkConnectionId(entry) === connectionId);
-}
-
-/** Call before deleting a connection, so that it is not restored while its backup still exists. */
-export function writeTombstone(
-  secureStorage: SecureStorage,
-  id: string,
-): Promise<void> {
-  return secureStorage.setItem('device', TOMBSTONE_PREFIX + id, id);
-}
-
-async function listTombstones(secureStorage: SecureStorage): Promise<string[]> {
-  const keys = await secureStorage.listKeys('device');
-  return keys
-    .filter(key => key.startsWith(TOMBSTONE_PREFIX))
-    .map(key => key.slice(TOMBSTONE_PREFIX.length));
 }
 
 /** Adds each backed-up connection outside `knownIds` to the keystore. Returns the ids for which that failed. */
@@ -121,12 +105,10 @@ export async function synchronizeBackup(
 ): Promise<string[]> {
   const entries = await blockStore.getEntries();
   const isEncrypted = await blockStore.isEndToEndEncryptionAvailable();
-  // In this order, a connection that is being deleted is in at least one list.
-  const savedIds = listIds(await listConnections({ secureStorage }));
-  const deletedIds = difference(await listTombstones(secureStorage), savedIds);
+  const initialListing = await listConnections({ secureStorage });
   const failedIds = await restoreConnections(secureStorage, entries, [
-    ...savedIds,
-    ...deletedIds,
+    ...listIds(initialListing),
+    ...initialListing.deletedIds,
   ]);
 
   const listing = await listConnections({ secureStorage });
@@ -139,9 +121,5 @@ export async function synchronizeBackup(
     entryByteCount: blockStore.getMaxEntryByteCount(),
   });
   await replaceEntries(blockStore, entries, [...retainedEntries, ...chunks]);
-
-  for (const id of deletedIds) {
-    await secureStorage.removeItem('device', TOMBSTONE_PREFIX + id);
-  }
   return listIds(listing).filter(id => filterChunks(chunks, id).length === 0);
 }

@@ -57,6 +57,7 @@ it('ignores keystore items that are not connections', async () => {
   expect(await listConnections(services)).toEqual({
     records: [],
     unreadableConnections: [],
+    deletedIds: [],
   });
 });
 
@@ -103,7 +104,10 @@ describe('after the synced write has failed', () => {
   it('removes the device copy with the connection', async () => {
     await removeConnection(services, connection.id);
 
-    expect((await listConnections(services)).records).toEqual([]);
+    expect(await listConnections(services)).toMatchObject({
+      records: [],
+      deletedIds: [connection.id],
+    });
   });
 });
 

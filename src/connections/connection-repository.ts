@@ -1,28 +1,14 @@
-import { isEqual, maxBy, Mutex, noop, uniq } from 'es-toolkit';
-import { z } from 'zod';
+import { isEqual, Mutex } from 'es-toolkit';
 import type { Services } from '../services';
+import { UnreadableRecordError } from '../storage/record-format';
+import type { SecureStorage } from '../storage/secure-storage';
+import type { Connection } from './connection';
 import {
-  decodeRecord,
-  encodeRecord,
-  UnreadableRecordError,
-} from '../storage/record-format';
-import type { SecureScope, SecureStorage } from '../storage/secure-storage';
-import { connectionSchema, type Connection } from './connection';
-
-export const CONNECTION_FORMAT = {
-  name: 'connection',
-  version: 1,
-  schema: z.object({
-    /** Milliseconds since the epoch. Increases with every save, so the newest copy is known. */
-    revision: z.number(),
-    connection: connectionSchema,
-  }),
-};
-
-/** A synced item is `connection.<id>`, and a device-only copy is `connection.<id>.<revision>`. */
-const KEY_PATTERN = /^connection\.([^.]+)/;
-
-export type ConnectionRecord = z.infer<typeof CONNECTION_FORMAT.schema>;
+  KeystoreItem,
+  listItemIds,
+  listStoredKeys,
+  type ConnectionRecord,
+} from './keystore-item';
 
 export interface UnreadableConnection {
   id: string;
@@ -32,6 +18,8 @@ export interface UnreadableConnection {
 export interface ConnectionListing {
   records: ConnectionRecord[];
   unreadableConnections: UnreadableConnection[];
+  /** The connections that the user deleted, on any device. A merely missing one can be a sync fault. */
+  deletedIds: string[];
 }
 
 type KeystoreServices = Pick<Services, 'secureStorage'>;
@@ -53,78 +41,11 @@ async function runExclusively<Result>(
   }
 }
 
-/** The synced item of one connection, and the device-only copies that stand in until it is written. */
-class KeystoreItem {
-  private readonly key: string;
-  private readonly copyKeys: string[];
-
-  constructor(
-    private readonly storage: SecureStorage,
-    id: string,
-    deviceKeys: string[],
-  ) {
-    this.key = `connection.${id}`;
-    this.copyKeys = deviceKeys.filter(key => key.startsWith(`${this.key}.`));
-  }
-
-  /** Returns the newest record, and completes its write if that had failed. */
-  async readRecord(): Promise<ConnectionRecord | undefined> {
-    const records = await Promise.all([
-      this.readCopy('synced', this.key),
-      ...this.copyKeys.map(key => this.readCopy('device', key)),
-    ]);
-    const newest = maxBy(
-      records.filter(record => record !== null),
-      record => record.revision,
-    );
-    const repair =
-      newest && newest !== records[0]
-        ? this.writeSyncedItem(newest)
-        : this.removeCopies();
-    await repair.catch(noop);
-    return newest;
-  }
-
-  /** The keystore deletes before it adds, so a copy is written first. A failed sync is silent. */
-  async writeRecord(record: ConnectionRecord): Promise<void> {
-    const copyKey = `${this.key}.${record.revision}`;
-    const text = encodeRecord(CONNECTION_FORMAT, record);
-    await this.storage.setItem('device', copyKey, text);
-    this.copyKeys.push(copyKey);
-    await this.writeSyncedItem(record).catch(noop);
-  }
-
-  async removeRecord(): Promise<void> {
-    await this.storage.removeItem('synced', this.key);
-    await this.removeCopies();
-  }
-
-  private async readCopy(
-    scope: SecureScope,
-    key: string,
-  ): Promise<ConnectionRecord | null> {
-    const text = await this.storage.getItem(scope, key);
-    return text === null ? null : decodeRecord(CONNECTION_FORMAT, text);
-  }
-
-  private async writeSyncedItem(record: ConnectionRecord): Promise<void> {
-    const text = encodeRecord(CONNECTION_FORMAT, record);
-    await this.storage.setItem('synced', this.key, text);
-    await this.removeCopies();
-  }
-
-  private async removeCopies(): Promise<void> {
-    for (const key of this.copyKeys) {
-      await this.storage.removeItem('device', key);
-    }
-  }
-}
-
 async function openItem(
   storage: SecureStorage,
   id: string,
 ): Promise<KeystoreItem> {
-  return new KeystoreItem(storage, id, await storage.listKeys('device'));
+  return new KeystoreItem(storage, id, await listStoredKeys(storage));
 }
 
 /** Rejects if the keystore cannot be listed. An unreadable item is reported and left intact. */
@@ -132,17 +53,12 @@ export function listConnections({
   secureStorage,
 }: KeystoreServices): Promise<ConnectionListing> {
   return runExclusively(secureStorage, async () => {
-    const [syncedKeys, deviceKeys] = await Promise.all([
-      secureStorage.listKeys('synced'),
-      secureStorage.listKeys('device'),
-    ]);
-    const ids = [...syncedKeys, ...deviceKeys].flatMap(
-      key => KEY_PATTERN.exec(key)?.[1] ?? [],
-    );
+    const storedKeys = await listStoredKeys(secureStorage);
+    const { savedIds, deletedIds } = listItemIds(storedKeys);
     const unreadableConnections: UnreadableConnection[] = [];
     const records = await Promise.all(
-      uniq(ids).map(id =>
-        new KeystoreItem(secureStorage, id, deviceKeys)
+      savedIds.map(id =>
+        new KeystoreItem(secureStorage, id, storedKeys)
           .readRecord()
           .catch(error => {
             const isNewerVersion =
@@ -156,6 +72,7 @@ export function listConnections({
     return {
       records: records.filter(record => record !== undefined),
       unreadableConnections,
+      deletedIds,
     };
   });
 }

@@ -1,9 +1,6 @@
 import { limitAsync, noop, orderBy } from 'es-toolkit';
 import type { Connection } from '../connections/connection';
-import {
-  synchronizeBackup,
-  writeTombstone,
-} from '../connections/connection-backup';
+import { synchronizeBackup } from '../connections/connection-backup';
 import { buildCopyName } from '../connections/connection-name';
 import {
   listConnections,
@@ -58,9 +55,8 @@ export const [useConnectionsStore, getConnectionsStore] =
     // One read at a time, so that an older result cannot replace a newer one.
     const readKeystore = limitAsync(async () => {
       try {
-        const { records, unreadableConnections } = await listConnections(
-          services,
-        );
+        const { records, unreadableConnections, deletedIds } =
+          await listConnections(services);
         const entries = orderBy(
           await Promise.all(
             records.map(record => readEntry(record.connection)),
@@ -72,6 +68,10 @@ export const [useConnectionsStore, getConnectionsStore] =
           ['desc', 'asc'],
         );
         set({ entries, unreadableConnections, hasLoadFailed: false });
+        // Completes a deletion that was made on another device or interrupted on this one.
+        for (const id of deletedIds) {
+          await removeConnectionRecords(keyValueStorage, id).catch(noop);
+        }
       } catch {
         set({ hasLoadFailed: true });
       }
@@ -130,9 +130,6 @@ export const [useConnectionsStore, getConnectionsStore] =
       },
 
       async deleteConnection(id) {
-        if (blockStore) {
-          await writeTombstone(secureStorage, id);
-        }
         await removeConnection(services, id);
         await removeConnectionRecords(keyValueStorage, id).finally(
           loadConnections,
