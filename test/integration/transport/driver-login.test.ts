@@ -1,4 +1,6 @@
 import { runSqlScript } from '../../../dev/database/database-server';
+import { createServerCertificate } from '../support/certificates';
+import { startCleartextLoginServer } from '../support/cleartext-login-server';
 import { startFaultProxy } from '../support/fault-proxy';
 import { startOpenSshServer } from '../support/openssh-server';
 import {
@@ -137,6 +139,32 @@ it.each([false, true])(
     expect(server.getReceivedText()).not.toContain(PASSWORD_MARKER);
   },
 );
+
+describe('mysql_clear_password over TLS', () => {
+  const certificate = createServerCertificate();
+  let server;
+
+  beforeEach(async () => {
+    server = await stopAfterTest(startCleartextLoginServer(certificate));
+  });
+
+  it('sends the password to a trusted server', async () => {
+    const tls = { hostName: 'localhost', ca: certificate.pem };
+
+    await connectDatabase(server, { password: PASSWORD, tls });
+
+    expect(server.receivedPasswords).toEqual([`${PASSWORD}\0`]);
+  });
+
+  it('sends no password to an untrusted server', async () => {
+    const tls = { hostName: 'localhost' };
+
+    await expect(
+      connectDatabase(server, { password: PASSWORD, tls }),
+    ).rejects.toMatchObject({ code: 'tlsUnknownIssuer' });
+    expect(server.receivedPasswords).toEqual([]);
+  });
+});
 
 it('reports a login method that it does not have', async () => {
   const server = await startServerWithPlugin('auth_gssapi_client');

@@ -88,6 +88,61 @@ it('rejects a wrong password', async () => {
   ).rejects.toMatchObject({ code: 'sshAuthenticationFailed' });
 });
 
+describe('a server that prompts for the password', () => {
+  const password = 'pässword';
+  const passwordPrompt = { 'Password: ': password };
+  const codePrompt = { 'One-time password: ': CODE };
+  let server;
+
+  beforeAll(async () => {
+    // OpenSSH ends a PAM login with a request that has no prompts.
+    server = await startServerProcess({ rounds: [passwordPrompt, {}] });
+  });
+
+  it('gets the saved password without a question to the user', async () => {
+    const answerChallenge = jest.fn();
+
+    await connectTo(server, { password }, { answerChallenge });
+
+    expect(answerChallenge).not.toHaveBeenCalled();
+  });
+
+  it('rejects a wrong saved password', async () => {
+    await expect(
+      connectTo(server, { password: 'wrong' }),
+    ).rejects.toMatchObject({ code: 'sshAuthenticationFailed' });
+  });
+
+  it("gets the user's answer if no password is saved", async () => {
+    const answerChallenge = async () => [password];
+
+    const { events } = await connectTo(
+      server,
+      { privateKey: userKey.privateKey },
+      { answerChallenge },
+    );
+
+    expect(events).toContainEqual({ type: 'authenticated' });
+  });
+
+  it.each([
+    ['the next request', [passwordPrompt, codePrompt]],
+    ['the same request', [{ ...codePrompt, ...passwordPrompt }]],
+  ])('leaves only a code in %s to the user', async (_name, rounds) => {
+    const answerChallenge = jest.fn(async () => [CODE]);
+
+    await connectTo(
+      await startServerProcess({ rounds }),
+      { password },
+      { answerChallenge },
+    );
+
+    expect(answerChallenge.mock.calls).toMatchObject([
+      [{ prompts: [{ text: 'One-time password: ' }] }],
+    ]);
+  });
+});
+
 it.each([
   ['key', { privateKey: userKey.privateKey }],
   ['password', { password: 'pässword' }],
