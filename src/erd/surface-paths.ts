@@ -20,7 +20,7 @@ interface LinePaths {
   highlighted: string;
 }
 
-export interface SurfaceState {
+interface SurfaceState {
   camera: Camera;
   viewport: Size;
   /** Replaces the frame that has the same id. */
