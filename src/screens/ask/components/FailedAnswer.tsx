@@ -88,7 +88,9 @@ function RetryDelay({ retryAt }: { retryAt: string }): ReactNode {
   const delay = formatDistanceStrict(currentTime, retryAt, {
     roundingMethod: 'ceil',
   });
-  return <Note text={t('ask.answer.retryDelay', { delay })} />;
+  return (
+    <Note text={t('ask.answer.retryDelay', { delay })} className="shrink" />
+  );
 }
 
 export function FailedAnswer({ entry }: Props): ReactNode {
@@ -102,10 +104,13 @@ export function FailedAnswer({ entry }: Props): ReactNode {
         title={t(`ask.failures.${error}.title`)}
         message={t(`ask.failures.${error}.message`)}
       >
-        {retryAt !== undefined && <RetryDelay retryAt={retryAt} />}
-        {!isUnanswerable && <RetryButton entry={entry} />}
+        {!isUnanswerable && (
+          <View className="shrink flex-row items-center gap-3">
+            {retryAt !== undefined && <RetryDelay retryAt={retryAt} />}
+            <RetryButton entry={entry} />
+          </View>
+        )}
       </StatusSummary>
-
       {isUnanswerable && (
         <>
           <Explanation markdown={explanation} />
