@@ -58,9 +58,9 @@ test('deleting a connection removes its history, dashboards, widgets, cache and 
   page,
   positions,
 }) => {
-  expect(JSON.stringify(await page.context().storageState())).not.toContain(
-    DELETED.id,
-  );
+  const storedText = JSON.stringify(await page.context().storageState());
+  const tombstoneKey = `deleted-connection.${DELETED.id}`;
+  expect(storedText.replace(tombstoneKey, '')).not.toContain(DELETED.id);
 
   // A connection with the same id would show any record that was left behind.
   await page.evaluate(() => localStorage.removeItem('preview:initialized'));

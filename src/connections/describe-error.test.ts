@@ -62,7 +62,7 @@ it('shows both fingerprints of a changed host key', () => {
   });
 
   expect(describeError(error, connection).detail).toBe(
-    'Trusted: SHA256:old\nReceived: SHA256:new',
+    'Trusted:\nSHA256:old\n\nReceived:\nSHA256:new',
   );
 });
 
@@ -75,7 +75,7 @@ it('shows both fingerprints of a changed certificate', () => {
   });
 
   expect(describeError(error, connection).detail).toBe(
-    'Trusted: AB:12\nReceived: CD:34',
+    'Trusted:\nAB:12\n\nReceived:\nCD:34',
   );
 });
 

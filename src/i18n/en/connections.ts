@@ -41,7 +41,7 @@ export const connections = {
     title: 'Delete “{{name}}”?',
     unreadableTitle: 'Delete the unreadable connection?',
     message:
-      'This removes it from all your devices, and its dashboards, Ask history and ERD layout from this one. The database itself isn’t changed.',
+      'This removes it from all your synced devices, with its dashboards, Ask history and ERD layout. The database itself isn’t changed.',
     confirm: 'Delete connection',
     done: 'Connection deleted',
     failed: 'Couldn’t finish deleting: storage is unavailable',

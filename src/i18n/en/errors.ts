@@ -244,5 +244,5 @@ export const errors = {
       'The copy on this device is damaged and has been left as it is. Restart Rowbeam and try again.',
   },
 
-  fingerprintChange: 'Trusted: {{trusted}}\nReceived: {{received}}',
+  fingerprintChange: 'Trusted:\n{{trusted}}\n\nReceived:\n{{received}}',
 } as const;
