@@ -2,6 +2,7 @@ import { isNotNil } from 'es-toolkit';
 import type {
   CellValue,
   QueryResult,
+  ResultColumn,
   ResultColumnKind,
 } from '../database/query';
 import { t } from '../i18n';
@@ -10,6 +11,10 @@ import { truncateText } from './text-width';
 import { formatTimeText, parseTime } from './time-values';
 
 const DATE_KINDS: ResultColumnKind[] = ['date', 'datetime', 'timestamp'];
+
+/** "2026-10" can be a month, a week or a season, so it is a date only if its column's name says month. */
+const YEAR_AND_PERIOD_PATTERN = /^\d{4}-\d\d$/;
+const MONTH_COLUMN_PATTERN = /month$|%Y-%m['"]/i;
 
 /** About 200 characters, so a large TEXT value does not slow the layout or the summary. */
 const MAX_LABEL_WIDTH_EM = 120;
@@ -46,20 +51,29 @@ function getCellText(value: CellValue = null): string | null {
     : t('grid.binary', { count: value.length });
 }
 
+function isTemporalColumn(
+  { name, kind }: ResultColumn,
+  values: string[],
+): boolean {
+  const isTime = (text: string): boolean =>
+    parseTime(text) !== null &&
+    (!YEAR_AND_PERIOD_PATTERN.test(text) || MONTH_COLUMN_PATTERN.test(name));
+  return (
+    (DATE_KINDS.includes(kind) || values.every(isTime)) && values.some(isTime)
+  );
+}
+
 export function listChartColumns(result: QueryResult): ChartColumn[] {
   const names = listUniqueNames(result.columns.map(column => column.name));
-  return result.columns.map(({ name, kind }, index) => {
+  return result.columns.map((column, index) => {
     const texts = result.rows.map(row => getCellText(row[index]));
     const values = texts.filter(isNotNil);
-    const isTime = (text: string): boolean => parseTime(text) !== null;
     return {
-      name: names[index] ?? name,
-      kind,
+      name: names[index] ?? column.name,
+      kind: column.kind,
       texts,
       isNumeric: values.every(isDecimalText),
-      isTemporal:
-        (DATE_KINDS.includes(kind) || values.every(isTime)) &&
-        values.some(isTime),
+      isTemporal: isTemporalColumn(column, values),
     };
   });
 }

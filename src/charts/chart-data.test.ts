@@ -8,12 +8,14 @@ import { findSliceIndex, formatShare } from './pie-data';
 function buildChart(
   chartType,
   rows,
-  { xKind = 'text', isCapped = false, ...settings } = {},
+  { xName = 'x', xKind = 'text', isCapped = false, ...settings } = {},
 ) {
-  const result = buildResult({ x: xKind, y: 'number' }, rows, { isCapped });
+  const result = buildResult({ [xName]: xKind, y: 'number' }, rows, {
+    isCapped,
+  });
   const data = buildChartData(result, {
     chartType,
-    xColumn: 'x',
+    xColumn: xName,
     yColumns: ['y'],
     ...settings,
   });
@@ -111,6 +113,7 @@ describe('bar and line', () => {
     const chart = buildChart(
       'line',
       Object.entries({ '2026-03': '3', '2026-01': '1' }),
+      { xName: 'month' },
     );
 
     expect(chart).toMatchObject({
@@ -130,22 +133,39 @@ describe('bar and line', () => {
   it('draws bars with the same date side by side', () => {
     const chart = buildChart(
       'bar',
-      ['1', '2'].map(value => ['2026-01', value]),
+      ['1', '2'].map(value => ['2026-01-05', value]),
     );
 
     expect(chart).toMatchObject({
       axis: null,
-      labels: ['Jan 2026', 'Jan 2026'],
+      labels: ['Jan 5, 2026', 'Jan 5, 2026'],
     });
   });
 
-  it('keeps year-week text as categories', () => {
-    const chart = buildChart(
-      'line',
-      Object.entries({ '2026-12': '1', '2026-13': '2' }),
-    );
+  it.each(['week', 'period', 'month_week', "DATE_FORMAT(paid_at, '%Y-%u')"])(
+    'does not read 2026-10 as a month in a column named %s',
+    xName => {
+      const chart = buildChart('line', [['2026-10', '1']], { xName });
 
-    expect(chart).toMatchObject({ axis: null, labels: ['2026-12', '2026-13'] });
+      expect(chart).toMatchObject({ axis: null, labels: ['2026-10'] });
+    },
+  );
+
+  it.each(['Month', 'order_month', "DATE_FORMAT(paid_at, '%Y-%m')"])(
+    'reads 2026-10 as October in a column named %s',
+    xName => {
+      const chart = buildChart('line', [['2026-10', '1']], { xName });
+
+      expect(chart.labels).toEqual(['Oct 2026']);
+    },
+  );
+
+  it('keeps X values that a double would round as categories', () => {
+    const chart = buildChart('line', [['9007199254740993', '1']], {
+      xKind: 'number',
+    });
+
+    expect(chart).toMatchObject({ axis: null, labels: ['9007199254740993'] });
   });
 });
 

@@ -4,11 +4,13 @@ export function isDecimalText(text: string): boolean {
   return DECIMAL_PATTERN.test(text) && Number.isFinite(Number(text));
 }
 
-/** Adds thousands separators and keeps every digit except ZEROFILL padding: "88140.250" gives "88,140.250". */
+/** Adds thousands separators and never rounds. Drops leading zeros, and trailing ones after two decimals. */
 export function formatDecimalText(text: string): string {
-  return text.replace(/0*(\d+)/, (_, integer: string) =>
-    integer.replace(/\B(?=(\d{3})+$)/g, ','),
-  );
+  return text
+    .replace(/0*(\d+)/, (_, integer: string) =>
+      integer.replace(/\B(?=(\d{3})+$)/g, ','),
+    )
+    .replace(/(\.\d\d+?)0+$/, '$1');
 }
 
 /** The value is `coefficient / 10 ** scale`. */

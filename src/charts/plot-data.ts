@@ -31,12 +31,20 @@ interface PositionedRow {
   position: number;
 }
 
+/** A tick would show a number beyond 2 ** 53, such as a BIGINT id, with the wrong digits. */
+function canUseNumberAxis({ kind, texts }: ChartColumn): boolean {
+  return (
+    kind === 'number' &&
+    texts.every(text => Math.abs(Number(text)) <= Number.MAX_SAFE_INTEGER)
+  );
+}
+
 /** Returns null if `column` must be drawn as categories. */
 function positionRows(
   type: PlotData['type'],
   column: ChartColumn,
 ): PositionedRow[] | null {
-  if (!column.isTemporal && (type === 'bar' || column.kind !== 'number')) {
+  if (!column.isTemporal && (type === 'bar' || !canUseNumberAxis(column))) {
     return null;
   }
   const parsePosition = column.isTemporal ? parseTime : Number;

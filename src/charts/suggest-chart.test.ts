@@ -27,7 +27,7 @@ it('suggests bars for a category and a measure', () => {
 
 it.each([
   ['date', '2026-01-01,5', '2026-01-02,6'],
-  ['text', '2026-01,5', '2026-02,6'],
+  ['text', '2026-01-01,5', '2026-02-01,6'],
 ])('suggests a line for dates in a %s column', (kind, ...rows) => {
   const settings = suggestForRows({ period: kind, total: 'number' }, ...rows);
 
