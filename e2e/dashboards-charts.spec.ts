@@ -1,3 +1,4 @@
+import { buildDashboard, buildWidget } from '../test/fakes/build-dashboard';
 import {
   dragWidget,
   getCenter,
@@ -20,7 +21,7 @@ test('shows the exact value and unshifted date of a touched point', async ({
   await openWidget(
     app,
     'line',
-    "SELECT TIMESTAMP '2026-03-29 02:30:00' AS at, 12345678901234567890.120 AS total",
+    "SELECT TIMESTAMP '2026-03-29 02:30:00' AS at, 12345678901234567890.125 AS total",
   );
 
   await getWidget(app, 'Widget')
@@ -28,7 +29,7 @@ test('shows the exact value and unshifted date of a touched point', async ({
     .click();
 
   await expect(app.page.getByRole('tooltip')).toHaveText(
-    'Mar 29, 2026, 02:30:00 12,345,678,901,234,567,890.120',
+    'Mar 29, 2026, 02:30:00 12,345,678,901,234,567,890.125',
     { useInnerText: true },
   );
 });
@@ -108,4 +109,19 @@ test.describe('on a phone', () => {
 
     await expect(getWidgetTitles(app).last()).toHaveText('Average order');
   });
+});
+
+test('a table shows more rows beside a taller widget', async ({ app }) => {
+  const sql =
+    "SELECT CONCAT('Wholesale customer ', seq) AS name, seq AS total FROM seq_1_to_20";
+  await openDashboards(app, [
+    buildDashboard('Sales', [
+      buildWidget('Shares', 'pie', sql),
+      buildWidget('Totals', 'table', sql),
+    ]),
+  ]);
+
+  await expect(
+    getWidget(app, 'Totals').getByLabel('total: 8'),
+  ).toBeInViewport();
 });

@@ -70,7 +70,7 @@ it('right-aligns numbers with tabular figures', () => {
     justifyContent: 'flex-end',
   });
   expect(screen.getByText('1.50')).toHaveStyle({
-    fontVariant: ['tabular-nums'],
+    fontVariant: 'tabular-nums',
   });
 });
 

@@ -17,7 +17,10 @@ interface Props {
   label: string;
   columns: GridColumn[];
   rows: Cell[][];
-  /** Sizes the grid to its rows, up to this count. Without it the grid fills its parent. */
+  /**
+   * Sizes the grid to its rows, up to this count. More show only if the parent has spare height.
+   * Without it the grid fills its parent.
+   */
   maxVisibleRowCount?: number;
   sort?: GridSort;
   selectedRowIndex?: number;
@@ -56,11 +59,11 @@ export function DataGrid({
     columnWindow,
     contentWidth,
     contentHeight,
-    fixedHeight,
+    baseHeight,
     startRowIndex,
     setScrollX,
   } = grid;
-  const isFillingParent = fixedHeight === undefined;
+  const isFillingParent = baseHeight === undefined;
 
   // The header follows the body on the UI thread, so it never lags behind.
   const scrollX = useSharedValue(0);
@@ -81,7 +84,7 @@ export function DataGrid({
     <View
       role="table"
       aria-label={label}
-      className={isFillingParent ? 'flex-1' : 'overflow-hidden'}
+      className={isFillingParent ? 'flex-1' : 'grow overflow-hidden'}
     >
       <View className="overflow-hidden border-b border-border">
         <Animated.View
@@ -107,7 +110,12 @@ export function DataGrid({
         style={
           isFillingParent
             ? { flex: 1 }
-            : { height: fixedHeight, marginBottom: -1 }
+            : {
+                height: baseHeight,
+                maxHeight: contentHeight,
+                flexGrow: 1,
+                marginBottom: -1,
+              }
         }
         onLayout={grid.handleLayout}
       >
@@ -115,7 +123,9 @@ export function DataGrid({
           ref={bodyRef}
           testID="grid-vertical-scroll"
           nestedScrollEnabled
-          scrollEnabled={isFillingParent || contentHeight > fixedHeight}
+          scrollEnabled={
+            isFillingParent || contentHeight > Math.ceil(grid.viewportHeight)
+          }
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

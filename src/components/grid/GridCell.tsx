@@ -50,8 +50,9 @@ export const GridCell = memo(
       >
         <Text
           numberOfLines={1}
-          style={isNumeric && { fontVariant: ['tabular-nums'] }}
-          className={`shrink text-sm ${getTextClass(cell, isLink)}`}
+          className={`shrink text-sm ${getTextClass(cell, isLink)} ${
+            isNumeric ? 'tabular-nums' : ''
+          }`}
         >
           {text}
         </Text>

@@ -1,5 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import {
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import type { Cell } from '../../tables/cell';
 import type { GridColumn } from './grid-column';
 import {
@@ -26,10 +30,11 @@ interface Options {
 interface GridWindow {
   rowHeight: number;
   viewportWidth: number;
+  viewportHeight: number;
   contentWidth: number;
   contentHeight: number;
-  /** The body's height if `maxVisibleRowCount` is set. */
-  fixedHeight: number | undefined;
+  /** The body's height before it is stretched, if `maxVisibleRowCount` is set. */
+  baseHeight: number | undefined;
   startRowIndex: number;
   endRowIndex: number;
   columnWindow: ColumnWindow;
@@ -60,7 +65,15 @@ export function useGridWindow({
   maxVisibleRowCount,
 }: Options): GridWindow {
   const { width, height, fontScale } = useWindowDimensions();
-  const [viewport, setViewport] = useState({ width, height });
+  const rowHeight = getRowHeight(fontScale);
+  const contentHeight = rows.length * rowHeight;
+  const baseHeight =
+    maxVisibleRowCount === undefined
+      ? undefined
+      : Math.min(contentHeight, maxVisibleRowCount * rowHeight);
+
+  const [measuredViewport, setViewport] = useState<LayoutRectangle>();
+  const viewport = measuredViewport ?? { width, height: baseHeight ?? height };
   const [offsetX, setOffsetX] = useState(0);
   const [offsetY, setOffsetY] = useState(0);
 
@@ -79,24 +92,15 @@ export function useGridWindow({
     [columns, widths, left, right],
   );
 
-  const rowHeight = getRowHeight(fontScale);
-  const contentHeight = rows.length * rowHeight;
-  const fixedHeight =
-    maxVisibleRowCount === undefined
-      ? undefined
-      : Math.min(contentHeight, maxVisibleRowCount * rowHeight);
-  const [top, bottom] = getMountedSpan(
-    offsetY,
-    fixedHeight ?? viewport.height,
-    contentHeight,
-  );
+  const [top, bottom] = getMountedSpan(offsetY, viewport.height, contentHeight);
 
   return {
     rowHeight,
     viewportWidth: viewport.width,
+    viewportHeight: viewport.height,
     contentWidth,
     contentHeight,
-    fixedHeight,
+    baseHeight,
     startRowIndex: Math.floor(top / rowHeight),
     endRowIndex: Math.ceil(bottom / rowHeight),
     columnWindow,

@@ -33,6 +33,7 @@ export function WidgetSqlField({
         <SqlEditor
           ref={field.ref}
           value={field.value}
+          sqlMode={sqlMode}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
           placeholder={t('dashboards.editor.sqlPlaceholder')}
