@@ -63,6 +63,43 @@ test.describe('a shop', () => {
     await expect(tables.getCell("name: O'Neil’s ☕")).toBeInViewport();
   });
 
+  test('keeps a new row on top of the last page', async ({ app, tables }) => {
+    await tables.openTable('customers');
+    await app.getButton('Last page').click();
+    await expect(app.getText('Page 3 of 3')).toBeVisible();
+
+    await app.getButton('Add row').click();
+    await tables.getField('name').fill('Roastery');
+    await tables.saveRow();
+
+    await expect(tables.getColumnCells('id')).toContainText(['121', '101']);
+  });
+
+  test('names every required field that a new row lacks', async ({
+    app,
+    tables,
+  }) => {
+    await tables.openTable('orders');
+    await app.getButton('Add row').click();
+
+    await app.getButton('Save').click();
+
+    await expect(
+      app.page.getByText('no default for customer_id, total.'),
+    ).toBeVisible();
+  });
+
+  test('shows the member that an untouched ENUM will take', async ({
+    app,
+    tables,
+  }) => {
+    await tables.openTable('orders');
+
+    await app.getButton('Add row').click();
+
+    await expect(app.page.getByText('Default: pending')).toBeVisible();
+  });
+
   test('opens the customer of an order', async ({ app, tables }) => {
     await tables.openTable('orders');
 

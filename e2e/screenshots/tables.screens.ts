@@ -22,6 +22,11 @@ test('browsing tables', async ({ app, tables, captureScreen }) => {
   await expect(app.page.getByText('Page 1 of')).toBeVisible();
   await captureScreen('tables-rows');
 
+  await app.getButton('Share page as CSV').click();
+  await expect(app.getButton('Share 50 rows')).toBeInViewport();
+  await captureScreen('tables-share');
+  await app.getButton('Cancel').click();
+
   await tables.getColumnCells('id').nth(2).click();
   await expect(app.page.getByText('customers · id')).toBeInViewport();
   await waitUntilLoaded(app);
@@ -134,6 +139,9 @@ test('unusual tables', async ({
   await expect(app.getButton('Load to edit')).toHaveCount(3);
   await app.getButton('Delete row').scrollIntoViewIfNeeded();
   await captureScreen('tables-editor-large-values');
+  await app.getButton('Load to edit').first().click();
+  await app.getButton('Replace').scrollIntoViewIfNeeded();
+  await captureScreen('tables-editor-oversized-value');
   await app.getButton('Cancel').click();
 
   await tables.openTable('coupons');

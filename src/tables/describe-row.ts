@@ -8,9 +8,10 @@ const SUMMARY_CHARACTER_COUNT = 60;
 const SUMMARY_COLUMN_COUNT = 2;
 /** Column names that usually hold what people call a row, the likeliest first. */
 const LABEL_PATTERNS = [
-  /^(name|title|label|subject)$/i,
-  /(name|title)$/i,
-  /(email|code|sku|slug)$/i,
+  [/^(first|given)_?name$/i, /^(last|family|sur)_?name$/i],
+  [/^(name|title|label|subject)$/i],
+  [/(name|title|^company)$/i],
+  [/(email|^code|sku|slug)$/i],
 ];
 
 /** Such as "code 1 · region us". */
@@ -23,23 +24,32 @@ export function formatKey(key: RowKey): string {
     .join(' · ');
 }
 
-function findLabelIndex(table: Table, row: TableRow): number {
-  const indexes = LABEL_PATTERNS.map(pattern =>
+/** Returns the indexes of the columns that name the row: one, a person's two, or none. */
+function findLabelIndexes(table: Table, row: TableRow): number[] {
+  const findIndex = (isMatch: (name: string) => boolean): number =>
     table.columns.findIndex(
       ({ name, type, isPk }, index) =>
-        pattern.test(name) &&
+        isMatch(name) &&
         !isPk &&
         parseColumnType(type).kind === 'text' &&
         row.cells[index],
+    );
+  const candidates = [
+    // Such as `city` in a table named `city`.
+    [findIndex(name => [name, `${name}s`].includes(table.name))],
+    ...LABEL_PATTERNS.map(patterns =>
+      patterns.map(pattern => findIndex(name => pattern.test(name))),
     ),
-  );
-  return indexes.find(index => index >= 0) ?? -1;
+  ];
+  return candidates.find(indexes => !indexes.includes(-1)) ?? [];
 }
 
 /** Returns the row's name or title, if it has a column for one. */
 export function findRowLabel(table: Table, row: TableRow): string | undefined {
-  const cell = row.cells[findLabelIndex(table, row)];
-  return cell ? formatCell(cell, SUMMARY_CHARACTER_COUNT) : undefined;
+  const parts = findLabelIndexes(table, row).map(index =>
+    formatCell(row.cells[index] ?? null, SUMMARY_CHARACTER_COUNT),
+  );
+  return parts.length > 0 ? parts.join(' ') : undefined;
 }
 
 /** Summarizes a row for a list. `omittedColumnNames` are those that the reader already knows. */
@@ -48,11 +58,11 @@ export function describeRow(
   row: TableRow,
   omittedColumnNames: string[] = [],
 ): { title: string; subtitle?: string } {
-  const labelIndex = findLabelIndex(table, row);
+  const labelIndexes = findLabelIndexes(table, row);
   const values = table.columns
     .map((column, index) => ({
       column,
-      cell: index === labelIndex ? null : row.cells[index],
+      cell: labelIndexes.includes(index) ? null : row.cells[index],
     }))
     .filter(
       ({ column, cell }) =>

@@ -11,7 +11,7 @@ import {
   type PageRange,
 } from './page-position';
 import type { QualifiedTable } from './qualified-table';
-import { explainFilterError, isSelectDenied } from './read-errors';
+import { explainFilterError, isSelectDenied } from './database-errors';
 import { NO_CRITERIA, type RowCriteria } from './row-filter';
 import { buildRowSelection, isLargeColumn } from './row-selection';
 import {

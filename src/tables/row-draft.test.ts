@@ -1,5 +1,5 @@
 import { buildTable } from '../../test/fakes/sample-schema';
-import { parseDraft } from './row-draft';
+import { isChangedValue, parseDraft } from './row-draft';
 
 function parseInput(type, input) {
   const table = buildTable('samples', { value: type });
@@ -76,4 +76,18 @@ it.each([
   ['json', '[18446744073709551617]', 'exactly'],
 ])('refuses to let a %s round, pad or cut "%s"', (type, input, expected) => {
   expect(parseInput(type, input).error).toContain(expected);
+});
+
+it.each([
+  ['\r\n\r\n', { type: 'text', text: '\n\n' }, false],
+  [Uint8Array.of(31), { type: 'text', text: '0x1F' }, false],
+  [new Uint8Array(), { type: 'text', text: '' }, false],
+  [null, { type: 'null' }, false],
+  [null, { type: 'text', text: '' }, true],
+  ['', { type: 'null' }, true],
+  ['Gift wrap', { type: 'text', text: 'G' }, true],
+])('compares the stored %j with %j: isChanged=%s', (cell, value, expected) => {
+  const [column] = buildTable('samples', { value: 'text' }).columns;
+
+  expect(isChangedValue(column, cell, value)).toBe(expected);
 });

@@ -31,9 +31,11 @@ export function getInitialValue(
   if (cell === undefined || isPartialValue(cell)) {
     return undefined;
   }
-  return cell === null
-    ? { type: 'null' }
-    : { type: 'text', text: normalizeLineEndings(convertToText(cell)) };
+  if (cell === null) {
+    return { type: 'null' };
+  }
+  const text = cell.length === 0 ? '' : convertToText(cell);
+  return { type: 'text', text: normalizeLineEndings(text) };
 }
 
 export function canStoreEmptyValue(column: Column): boolean {
@@ -53,11 +55,34 @@ export function isChangedValue(
       value.type !== 'text' || value.text !== '' || canStoreEmptyValue(column)
     );
   }
-  return !isEqual(value, getInitialValue(cell));
+  if (cell === null || isPartialValue(cell) || value.type !== 'text') {
+    return cell !== null || value.type !== 'null';
+  }
+  // Normalizing CRLF at most halves a text. The lengths spare converting megabytes on each keystroke.
+  return (
+    value.text.length < cell.length / 2 ||
+    !isEqual(value, getInitialValue(cell))
+  );
 }
 
 export function isWritableColumn(column: Column): boolean {
   return !column.autoIncrement && !column.isGenerated;
+}
+
+/** Even in strict mode, a NOT NULL ENUM without a declared default takes its first member. */
+export function getDefaultText(column: Column): string | null {
+  const { kind, members } = parseColumnType(column.type);
+  const implicitDefault =
+    kind === 'enum' && !column.nullable ? members[0] : null;
+  return column.default ?? implicitDefault ?? null;
+}
+
+export function isRequiredColumn(column: Column): boolean {
+  return (
+    isWritableColumn(column) &&
+    !column.nullable &&
+    getDefaultText(column) === null
+  );
 }
 
 function parseField(

@@ -10,6 +10,7 @@ type TableErrorCode =
   | 'characterUnsupported'
   | 'rowMissing'
   | 'rowChanged'
+  | 'valueRequired'
   | 'valueTooLarge';
 
 export class TableError extends Error {

@@ -3,6 +3,7 @@ import type { DatabaseSession } from '../database/database-session';
 import type { QueryResult } from '../database/query';
 import type { Column } from '../database/schema';
 import { parseColumnType } from './column-type';
+import { explainInsertError } from './database-errors';
 import { loadRow } from './load-whole-values';
 import { getColumn, type QualifiedTable } from './qualified-table';
 import type { FieldValue, RowDraft } from './row-draft';
@@ -70,10 +71,11 @@ export function insertRow(
     ),
     ', ',
   );
-  return session.runWrite(
-    sql`INSERT INTO ${target} (${names}) VALUES (${values})`,
-    signal,
-  );
+  return session
+    .runWrite(sql`INSERT INTO ${target} (${names}) VALUES (${values})`, signal)
+    .catch(error => {
+      throw explainInsertError(error, table, changes);
+    });
 }
 
 /** Returns null if a default or a trigger chose part of the key. */

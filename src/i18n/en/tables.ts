@@ -44,6 +44,13 @@ export const tables = {
     emptyPageMessage: 'They were deleted, or no longer match.',
     showFirstPage: 'Go to first page',
   },
+  share: {
+    title: 'Share only this page?',
+    message:
+      'The CSV file will have the rows on this page. Rows on other pages are left out.',
+    action_one: 'Share 1 row',
+    action_other: 'Share {{count, number}} rows',
+  },
   pager: {
     first: 'First page',
     previous: 'Previous page',
@@ -130,6 +137,8 @@ export const tables = {
     toggle: '{{column}} is on',
     lookUp: 'Look up {{column}}',
     load: 'Load to edit',
+    tooLong: 'Too long to edit here.',
+    replace: 'Replace',
     searchTable: 'Search {{table}}',
     firstRows: 'These are the first {{count}} rows. Search to find others.',
     invalid: 'Not saved. Check {{columns}}.',
@@ -215,6 +224,11 @@ export const tables = {
       title: 'Someone else changed this row',
       message:
         'Nothing was saved. Compare your value for {{columns}} with theirs below, then save again to replace it.',
+    },
+    valueRequired: {
+      title: 'A required field is empty',
+      message:
+        'Nothing was saved. The database has no default for {{columns}}.',
     },
     valueTooLarge: {
       title: 'Too large to load',

@@ -71,6 +71,44 @@ it('offers no input for a truncated value until it is loaded whole', async () =>
   );
 });
 
+describe('a value of 2 MB', () => {
+  const largeText = 'x'.repeat(2_000_000);
+
+  async function loadLargeValue() {
+    const services = createOrderServices(buildOrders([1], 'x'.repeat(1001)));
+    services.dbDriver.onQuery('`note` FROM', buildOrders([1], largeText));
+    await renderEditor({ services });
+    await pressButton('Load to edit');
+    await screen.findByText('Too long to edit here.');
+    return services;
+  }
+
+  it('never reaches a text input', async () => {
+    await loadLargeValue();
+
+    expect(screen.queryByLabelText('note')).toBeNull();
+  });
+
+  it('can be replaced', async () => {
+    const { dbDriver } = await loadLargeValue();
+    await pressButton('Replace');
+    await typeText('note', 'Fragile');
+
+    const [{ parameters }] = await saveRow(dbDriver);
+
+    expect(parameters[0]).toBe('Fragile');
+  });
+
+  it('is saved whole after it is pasted', async () => {
+    const { dbDriver } = await renderEditor();
+    await typeText('note', largeText);
+
+    const [{ parameters }] = await saveRow(dbDriver);
+
+    expect(parameters[0]).toHaveLength(largeText.length);
+  });
+});
+
 it('restores the text when NULL is turned off again', async () => {
   await renderEditor();
   await typeText('note', 'Fragile');

@@ -160,3 +160,17 @@ it('lists columns, indexes and foreign keys', async () => {
   expect(screen.getByText('PRIMARY')).toBeVisible();
   expect(screen.getByText('customer_id → customers (id)')).toBeVisible();
 });
+
+it('says that a CSV file omits the other pages before sharing it', async () => {
+  const services = createOrderServices(FULL_PAGE);
+  services.dbDriver.onQuery('COUNT(*)', { rows: [['120']] });
+  await renderOrders({ services });
+  await screen.findByText('Page 1 of 3');
+  await pressButton('Share page as CSV');
+  expect(screen.getByText('Share only this page?')).toBeOnTheScreen();
+
+  await pressButton('Share 50 rows');
+
+  await screen.findByRole('button', { name: 'Share page as CSV', busy: false });
+  expect(services.files.shareTextFile).toHaveBeenCalledTimes(1);
+});

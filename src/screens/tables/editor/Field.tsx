@@ -11,14 +11,17 @@ import { isPartialValue } from '../../../tables/cell';
 import { parseColumnType } from '../../../tables/column-type';
 import { formatCell } from '../../../tables/format-cell';
 import { getInitialValue, isWritableColumn } from '../../../tables/row-draft';
-import type { FieldProps } from './field-props';
+import type { FieldControlProps, FieldProps } from './field-props';
 import { FieldAccessories } from './FieldAccessories';
 import { FieldFrame } from './FieldFrame';
 import { FieldInput } from './FieldInput';
 import { MemberPicker } from './MemberPicker';
+import { OversizedValue } from './OversizedValue';
 import { PartialField } from './PartialField';
 
 const BADGE_CHARACTER_COUNT = 24;
+/** The size of a TEXT column. A native input lays out all of its text on every keystroke. */
+const MAX_INPUT_LENGTH = 65_535;
 
 function ReadOnlyField({ column, cell }: FieldProps): ReactNode {
   const icon = column.isPk ? (
@@ -56,12 +59,24 @@ function RevertBadge({ column, cell, onChange }: FieldProps): ReactNode {
       role="button"
       aria-label={t('tables.editor.revert', { column: column.name })}
       accessibilityHint={label}
-      hitSlop={10}
+      hitSlop={{ top: 10, bottom: 10 }}
       onPress={() => onChange(column.name)}
-      className="mb-2 max-w-full self-start active:opacity-60"
+      className="mb-1.5 max-w-full active:opacity-60"
     >
       <Badge tone={isNewRow ? 'muted' : 'warning'} icon={Undo2} label={label} />
     </Pressable>
+  );
+}
+
+function FieldControl(props: FieldControlProps): ReactNode {
+  const { column, text } = props;
+  if (parseColumnType(column.type).members.length > 0) {
+    return <MemberPicker {...props} />;
+  }
+  return text && text.length > MAX_INPUT_LENGTH ? (
+    <OversizedValue {...props} />
+  ) : (
+    <FieldInput {...props} />
   );
 }
 
@@ -82,16 +97,14 @@ export const Field = memo((props: FieldProps): ReactNode => {
     onChangeText: (text: string) =>
       onChange(column.name, { type: 'text', text }),
   };
-  const Control =
-    parseColumnType(column.type).members.length > 0 ? MemberPicker : FieldInput;
   return (
     <FieldFrame
       column={column}
       error={error}
       accessory={<FieldAccessories {...controlProps} />}
-      footer={change && <RevertBadge {...props} />}
     >
-      <Control {...controlProps} />
+      <FieldControl {...controlProps} />
+      {change && <RevertBadge {...props} />}
     </FieldFrame>
   );
 });

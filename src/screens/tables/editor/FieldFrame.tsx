@@ -7,15 +7,11 @@ import { useWorkspaceStore } from '../../../stores/workspace-store';
 import { parseColumnType } from '../../../tables/column-type';
 import { appendTimeZone } from '../components/append-time-zone';
 
-/** Extends a control upwards over the field's label, which makes it a full-size touch target. */
-export const CONTROL_CLASS = '-mt-5 min-h-[50px] pb-1 pt-5';
-
 interface Props {
   column: Column;
   error?: string;
   /** Controls at the trailing edge. */
   accessory?: ReactNode;
-  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,7 +28,6 @@ export function FieldFrame({
   column,
   error,
   accessory,
-  footer,
   children,
 }: Props): ReactNode {
   const timeZone = useWorkspaceStore(state => state.session?.server.timeZone);
@@ -57,11 +52,12 @@ export function FieldFrame({
             {`  ${typeText}`}
             {column.isPk && ` · ${t('tables.editor.primaryKey')}`}
           </Text>
-          <View className="flex-row items-center gap-2">{children}</View>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {children}
+          </View>
         </View>
         <View className="flex-row items-center gap-2 pb-2">{accessory}</View>
       </View>
-      {footer}
       {error ? (
         <Text role="alert" variant="footnote" tone="danger" className="pb-2.5">
           {error}

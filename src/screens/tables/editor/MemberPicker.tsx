@@ -11,7 +11,6 @@ import { Text } from '../../../components/Text';
 import { parseColumnType } from '../../../tables/column-type';
 import { formatCell } from '../../../tables/format-cell';
 import type { FieldControlProps } from './field-props';
-import { CONTROL_CLASS } from './FieldFrame';
 import { getPlaceholder } from './get-placeholder';
 
 type SheetProps = Pick<
@@ -81,20 +80,22 @@ export function MemberPicker({
   const label = text || getPlaceholder(column, value);
   return (
     <>
+      <Text
+        aria-hidden
+        tone={text ? 'foreground' : 'muted'}
+        className={`mb-2 mt-0.5 max-w-full ${text ? '' : 'italic'}`}
+      >
+        {label}
+      </Text>
+      {/* Covers the column's name and value, which leaves the space after the value to a badge. */}
       <Pressable
         role="combobox"
         aria-label={column.name}
         aria-valuetext={label}
         onPress={() => setIsOpen(true)}
-        className={`flex-1 flex-row items-center gap-2 active:opacity-60 ${CONTROL_CLASS}`}
+        className="absolute inset-x-0 -top-5 bottom-0 items-end justify-center active:bg-card/40"
       >
-        <Text
-          tone={text ? 'foreground' : 'muted'}
-          className={`flex-1 ${text ? '' : 'italic'}`}
-        >
-          {label}
-        </Text>
-        <View className={`-mt-5 ${column.nullable ? '' : '-mr-1.5'}`}>
+        <View className={`mb-2 ${column.nullable ? '' : '-mr-1.5'}`}>
           <Icon icon={ChevronsUpDown} tone="muted" size={16} />
         </View>
       </Pressable>

@@ -1,16 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { useWorkspaceStore } from '../../../stores/workspace-store';
-import { formatCell } from '../../../tables/format-cell';
 import { loadWholeCell } from '../../../tables/load-whole-values';
 import { describeTableError } from '../../../tables/table-error';
 import { useTableRead } from '../hooks/use-table-read';
 import type { FieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
-
-const PREVIEW_CHARACTER_COUNT = 120;
+import { ValuePreview } from './ValuePreview';
 
 /** A value of which the page holds only part. Editing that part would cut off the rest, so it is loaded first. */
 export function PartialField({
@@ -52,9 +49,7 @@ export function PartialField({
         />
       }
     >
-      <Text tone="muted" numberOfLines={2} className="mb-2 mt-0.5 shrink">
-        {formatCell(cell, PREVIEW_CHARACTER_COUNT)}
-      </Text>
+      <ValuePreview cell={cell} />
     </FieldFrame>
   );
 }

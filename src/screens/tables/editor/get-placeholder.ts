@@ -1,6 +1,10 @@
 import type { Column } from '../../../database/schema';
 import { t } from '../../../i18n';
-import { canStoreEmptyValue, type FieldValue } from '../../../tables/row-draft';
+import {
+  canStoreEmptyValue,
+  getDefaultText,
+  type FieldValue,
+} from '../../../tables/row-draft';
 import { getFormatHint } from '../components/input-props';
 
 /** Says what saving would store in a field that shows no text. */
@@ -11,8 +15,9 @@ export function getPlaceholder(
   if (value?.type === 'now') {
     return t('tables.editor.nowValue');
   }
-  if (!value && column.default !== null) {
-    return t('tables.editor.default', { value: column.default });
+  const defaultText = getDefaultText(column);
+  if (!value && defaultText !== null) {
+    return t('tables.editor.default', { value: defaultText });
   }
   if (value ? value.type === 'null' : column.nullable) {
     return t('grid.null');

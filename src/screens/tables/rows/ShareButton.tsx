@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { useShareCsv } from '../../../components/grid/use-share-csv';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { ResultColumn } from '../../../database/query';
 import { t } from '../../../i18n';
 import { useToastStore } from '../../../stores/toast-store';
@@ -16,10 +17,12 @@ interface Props {
   page: Page | undefined;
 }
 
+/** Shares `page` as CSV. If there are other pages, it first says that the file omits them. */
 export function ShareButton({ page }: Props): ReactNode {
   const getSession = useSessionGetter();
   const shareCsv = useShareCsv();
   const showToast = useToastStore(state => state.showToast);
+  const [pendingPage, setPendingPage] = useState<Page | null>(null);
   const sharing = useMutation({
     async mutationFn(sharedPage: Page) {
       const { table } = sharedPage.request;
@@ -39,16 +42,43 @@ export function ShareButton({ page }: Props): ReactNode {
       showToast(`${title}. ${message}`, 'danger');
     },
   });
+
+  function handlePress(): void {
+    if (page?.previous || page?.next) {
+      setPendingPage(page);
+    } else if (page) {
+      sharing.mutate(page);
+    }
+  }
+
   return (
-    <Button
-      variant="secondary"
-      size="small"
-      icon={Share}
-      isIconOnly
-      label={t('tables.rows.share')}
-      isBusy={sharing.isPending}
-      isDisabled={!page?.rows.length}
-      onPress={() => page && sharing.mutate(page)}
-    />
+    <>
+      {' '}
+      <Button
+        variant="secondary"
+        size="small"
+        icon={Share}
+        isIconOnly
+        label={t('tables.rows.share')}
+        isBusy={sharing.isPending}
+        isDisabled={!page?.rows.length}
+        onPress={handlePress}
+      />
+      {pendingPage && (
+        <ConfirmSheet
+          icon={Share}
+          title={t('tables.share.title')}
+          message={t('tables.share.message')}
+          action={{
+            label: t('tables.share.action', { count: pendingPage.rows.length }),
+            onPress() {
+              setPendingPage(null);
+              sharing.mutate(pendingPage);
+            },
+          }}
+          onCancel={() => setPendingPage(null)}
+        />
+      )}
+    </>
   );
 }

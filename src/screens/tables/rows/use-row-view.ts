@@ -78,7 +78,16 @@ export function useRowView(initialKey: RowKey | undefined): RowView {
     toggleSort: columnName =>
       updateView({ sort: getNextSort(state.sort, columnName) }),
     clearSort: () => updateView({ sort: undefined }),
-    setPosition: position => updateView({ position }),
+    setPosition(position) {
+      // A new row count realigns a page that is counted from the end.
+      const isSamePage =
+        position.origin === state.position.origin &&
+        position.index === state.position.index;
+      updateView({
+        position,
+        insertedKey: isSamePage ? state.insertedKey : undefined,
+      });
+    },
     setInsertedKey: insertedKey =>
       setState(current => ({ ...current, insertedKey })),
   };
