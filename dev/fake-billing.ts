@@ -1,7 +1,7 @@
 import type { Billing, StorePurchase } from '../src/account/billing';
 import type { KeyValueStorage } from '../src/storage/key-value-storage';
 
-/** Browser tests write this key in place of calling `setNextOutcome`. */
+/** Browser tests write this key instead of calling `setNextOutcome`. */
 export const NEXT_OUTCOME_KEY = 'next-outcome';
 const PURCHASES_KEY = 'purchases';
 
