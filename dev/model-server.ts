@@ -15,16 +15,12 @@ export async function startModelServer(
   const server = http.createServer(async (request, response) => {
     const sql = await generateSql(await readText(request));
     const text = JSON.stringify({ sql, explanation: 'A scripted answer.' });
-    response
-      .setHeader('Content-Type', 'application/json')
-      .end(
-        JSON.stringify({
-          status: 'completed',
-          output: [
-            { type: 'message', content: [{ type: 'output_text', text }] },
-          ],
-        }),
-      );
+    response.setHeader('Content-Type', 'application/json').end(
+      JSON.stringify({
+        status: 'completed',
+        output: [{ type: 'message', content: [{ type: 'output_text', text }] }],
+      }),
+    );
   });
   const port = await listenOnPort(server);
   return {

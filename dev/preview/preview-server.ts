@@ -27,7 +27,9 @@ function createConnectionsPlugin(connections: Connection[]): Plugin {
   };
 }
 
-export async function buildViteConfig(options: PreviewOptions): Promise<InlineConfig> {
+export async function buildViteConfig(
+  options: PreviewOptions,
+): Promise<InlineConfig> {
   const { rnw } = await import('vite-plugin-rnw');
   const serverOptions = {
     host: '127.0.0.1',
