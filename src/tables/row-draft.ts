@@ -73,8 +73,8 @@ export function isWritableColumn(column: Column): boolean {
 export function getDefaultText(column: Column): string | null {
   const { kind, members } = parseColumnType(column.type);
   const implicitDefault =
-    kind === 'enum' && !column.nullable ? members[0] : null;
-  return column.default ?? implicitDefault ?? null;
+    kind === 'enum' && !column.nullable ? `'${members[0]}'` : null;
+  return column.default ?? implicitDefault;
 }
 
 export function isRequiredColumn(column: Column): boolean {

@@ -176,3 +176,13 @@ it('moves past a picker to the next input on the return key', async () => {
     TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'],
   ).toBe('total');
 });
+
+it('does not show the previous write’s outcome over a new editor', async () => {
+  const { dbDriver } = await renderEditor();
+  await typeText('total', '12.50');
+  await saveRow(dbDriver);
+
+  await pressButton('Add row');
+
+  expect(screen.queryByText('1 row affected')).toBeNull();
+});

@@ -55,9 +55,9 @@ function ChildTable({ link, title, onOpenTable }: ChildTableProps): ReactNode {
       <Pressable
         role="button"
         onPress={() => onOpenTable(link)}
-        className="min-h-11 flex-row items-center gap-3 px-4 py-2 active:bg-fill"
+        className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2 active:bg-fill"
       >
-        <Text className="flex-1 font-semibold">{title}</Text>
+        <Text className="max-w-full font-semibold">{title}</Text>
         {!page && isFetching ? (
           <Spinner />
         ) : (

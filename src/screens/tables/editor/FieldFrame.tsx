@@ -37,8 +37,9 @@ export function FieldFrame({
     column,
     timeZone,
   );
+  const hasPickerIcon = parseColumnType(column.type).members.length > 0;
   return (
-    <View className="px-4 pt-2">
+    <View className="border-t border-border px-4 pt-2">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="footnote" tone="muted">
@@ -52,7 +53,11 @@ export function FieldFrame({
             {`  ${typeText}`}
             {column.isPk && ` · ${t('tables.editor.primaryKey')}`}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View
+            className={`flex-row flex-wrap items-center gap-x-2 ${
+              hasPickerIcon ? 'pr-5' : ''
+            }`}
+          >
             {children}
           </View>
         </View>

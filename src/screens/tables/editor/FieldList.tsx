@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ListSection } from '../../../components/ListSection';
 import { NoMatches } from '../../../components/NoMatches';
 import { SearchField } from '../../../components/SearchField';
@@ -51,19 +52,22 @@ export function FieldList({ target, editor }: Props): ReactNode {
         <NoMatches query={search} onClear={() => setSearch('')} />
       )}
       <ListSection footer={describeDraft(editor)}>
-        {matches.slice(0, mountedCount).map(([index, column]) => (
-          <Field
-            key={column.name}
-            target={target}
-            column={column}
-            cell={editor.row?.cells[index]}
-            change={editor.draft.get(column.name)}
-            error={editor.errors.get(column.name)}
-            focusProps={getFocusProps(index)}
-            onChange={editor.setField}
-            onLoad={editor.setWholeCell}
-          />
-        ))}
+        {/* Fields draw their own top borders: the section's separators would all render on each keystroke. */}
+        <View className="-mt-px">
+          {matches.slice(0, mountedCount).map(([index, column]) => (
+            <Field
+              key={column.name}
+              target={target}
+              column={column}
+              cell={editor.row?.cells[index]}
+              change={editor.draft.get(column.name)}
+              error={editor.errors.get(column.name)}
+              focusProps={getFocusProps(index)}
+              onChange={editor.setField}
+              onLoad={editor.setWholeCell}
+            />
+          ))}
+        </View>{' '}
       </ListSection>
     </>
   );

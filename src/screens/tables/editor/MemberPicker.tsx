@@ -77,7 +77,10 @@ export function MemberPicker({
   onChangeText,
 }: FieldControlProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const label = text || getPlaceholder(column, value);
+  const isSet = parseColumnType(column.type).kind === 'set';
+  const label =
+    (isSet ? text?.replaceAll(',', ', ') : text) ||
+    getPlaceholder(column, value);
   return (
     <>
       <Text

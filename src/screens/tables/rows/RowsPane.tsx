@@ -7,6 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import type { DatabaseSchema } from '../../../database/schema';
 import { t } from '../../../i18n';
+import { useToastStore } from '../../../stores/toast-store';
 import { useTrackEvent } from '../../../stores/usage-store';
 import { useWorkspaceStore } from '../../../stores/workspace-store';
 import {
@@ -57,6 +58,7 @@ export function RowsPane({
   const connection = useOpenConnection();
   const isConnected = useWorkspaceStore(state => state.session !== null);
   const refreshSchema = useWorkspaceStore(state => state.refreshSchema);
+  const hideToast = useToastStore(state => state.hideToast);
   const reloadReads = useReloadTableReads();
   const trackEvent = useTrackEvent();
   useEffect(() => trackEvent('table_opened'), [trackEvent]);
@@ -79,6 +81,8 @@ export function RowsPane({
   const selectedRow = page?.visibleRows[selectedRowIndex];
 
   function openEditor(row: TableRow | null): void {
+    // The previous write's "1 row affected" would read as the outcome of this one.
+    hideToast();
     setEditorTarget(page ? { schema, page, row } : null);
   }
 
