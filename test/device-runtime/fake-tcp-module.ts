@@ -9,11 +9,11 @@ const handles = new Map();
 let lastAcceptedId = 0;
 
 /** Native calls and events cross threads, so neither is synchronous. An exception in one is uncaught. */
-function defer(method) {
+function deferCalls(method) {
   return (...args) => setImmediate(method, ...args);
 }
 
-const emitEvent = defer((name, event) => nativeEvents.emit(name, event));
+const emitEvent = deferCalls((name, event) => nativeEvents.emit(name, event));
 
 function getHandle(id) {
   if (!handles.has(id)) {
@@ -42,10 +42,10 @@ function destroySocket(id) {
 }
 
 const TcpSockets = {
-  connect: defer((id, host, port) =>
+  connect: deferCalls((id, host, port) =>
     registerSocket(id, net.connect({ host, port, allowHalfOpen: true })),
   ),
-  write: defer((id, base64, msgId) => {
+  write: deferCalls((id, base64, msgId) => {
     const socket = getHandle(id);
     setImmediate(() =>
       socket.write(Buffer.from(base64, 'base64'), error =>
@@ -53,10 +53,10 @@ const TcpSockets = {
       ),
     );
   }),
-  setNoDelay: defer((id, noDelay) => getHandle(id).setNoDelay(noDelay)),
-  end: defer(destroySocket),
-  destroy: defer(destroySocket),
-  listen: defer((id, { host, port }) => {
+  setNoDelay: deferCalls((id, noDelay) => getHandle(id).setNoDelay(noDelay)),
+  end: deferCalls(destroySocket),
+  destroy: deferCalls(destroySocket),
+  listen: deferCalls((id, { host, port }) => {
     const server = net.createServer({ allowHalfOpen: true }, socket => {
       lastAcceptedId -= 1;
       registerSocket(lastAcceptedId, socket);
@@ -73,7 +73,7 @@ const TcpSockets = {
       }),
     );
   }),
-  close: defer(id => {
+  close: deferCalls(id => {
     getHandle(id).close();
     handles.delete(id);
     emitEvent('close', { id });

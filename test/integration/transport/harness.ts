@@ -11,6 +11,12 @@ export const transport = globalThis.transportUnderTest ?? nodeTransport;
 export const driver = createMysqlDriver(transport);
 export const tunnel = createSshTunnel(transport);
 
+/** Each makes a query run in its protocol through a condition that is always true. */
+export const PROTOCOLS = [
+  { protocol: 'text', condition: 'TRUE', parameters: [] },
+  { protocol: 'binary', condition: "? = 'x'", parameters: ['x'] },
+];
+
 const cleanups = [];
 
 afterEach(async () => {
