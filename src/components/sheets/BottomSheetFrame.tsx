@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_SHEET_WIDTH } from '../../theme/use-layout';
@@ -34,6 +34,12 @@ export function BottomSheetFrame({
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  // A new `onClose` would change the sheet's context, which renders every input inside it.
+  const onCloseRef = useRef(onClose);
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+  });
+  const handleClose = useCallback(() => onCloseRef.current(), []);
   return (
     <BottomSheet
       accessible={false}
@@ -45,7 +51,7 @@ export function BottomSheetFrame({
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       topInset={insets.top + 12}
-      onClose={onClose}
+      onClose={handleClose}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
       <BottomSheetScrollView
