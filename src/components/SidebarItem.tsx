@@ -9,6 +9,8 @@ interface Props {
   icon?: LucideIcon;
   /** Non-interactive content at the trailing edge, such as a count. */
   accessory?: ReactNode;
+  /** Use "middle" for names that often share a prefix. */
+  ellipsizeMode?: 'middle' | 'tail';
   isSelected: boolean;
   onPress: () => void;
   onLongPress?: () => void;
@@ -18,6 +20,7 @@ export function SidebarItem({
   label,
   icon,
   accessory,
+  ellipsizeMode = 'tail',
   isSelected,
   onPress,
   onLongPress,
@@ -35,6 +38,7 @@ export function SidebarItem({
       {icon && <Icon icon={icon} tone="muted" size={16} />}
       <Text
         numberOfLines={1}
+        ellipsizeMode={ellipsizeMode}
         className={`flex-1 ${isSelected ? 'font-semibold' : ''}`}
       >
         {label}

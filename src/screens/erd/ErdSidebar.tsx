@@ -19,6 +19,7 @@ export function ErdSidebar(): ReactNode {
           keyExtractor={table => table.name}
           renderItem={({ item: table }) => (
             <SidebarItem
+              ellipsizeMode="middle"
               label={table.name}
               icon={getTableIcon(table)}
               isSelected={table.name === selection?.boxId}

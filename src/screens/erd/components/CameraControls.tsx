@@ -19,6 +19,8 @@ import type { Rect, Size } from '../../../erd/geometry';
 import { t } from '../../../i18n';
 import { animateCamera, type AnimatedCamera } from '../hooks/use-camera';
 
+const MIN_WIDTH_FOR_FIT_LABEL = 380;
+
 function toPercent(scale: number): number {
   'worklet';
   return Math.round(scale * 100);
@@ -81,6 +83,7 @@ export function CameraControls({ camera, bounds, viewport }: Props): ReactNode {
         variant="text"
         size="small"
         icon={Scan}
+        isIconOnly={viewport.width < MIN_WIDTH_FOR_FIT_LABEL}
         label={t('erd.toolbar.fit')}
         onPress={() => animateCamera(camera, fitCamera(bounds, viewport))}
       />
