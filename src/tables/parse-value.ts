@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { isJSON } from 'es-toolkit';
 import type { ColumnType } from './column-type';
 import { InvalidValueError } from './invalid-value-error';
