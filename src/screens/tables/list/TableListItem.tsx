@@ -29,6 +29,7 @@ export function TableSidebarItem({
   return (
     <SidebarItem
       label={table.name}
+      ellipsizeMode="middle"
       icon={table.isView ? Eye : TAB_ICONS.Tables}
       isSelected={isSelected}
       onPress={onPress}
@@ -72,7 +73,11 @@ export function TableCard({
         size={36}
       />
       <View className="flex-1">
-        <Text numberOfLines={1} className="font-semibold">
+        <Text
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="font-semibold"
+        >
           {table.name}
         </Text>
         <Text variant="footnote" tone="muted" numberOfLines={1}>
