@@ -64,7 +64,7 @@ def _serialize_schema(schema: AskSchema) -> str:
     tables = [
         {
             "name": table.name,
-            "columns": {column.name: column.type for column in table.columns},
+            "columns": {column["name"]: column["type"] for column in table.columns},
             "primaryKey": table.primary_key,
             "foreignKeys": table.foreign_keys,
         }

@@ -1,7 +1,8 @@
 from typing import Annotated, TypeVar
 from uuid import UUID
 
-from pydantic import FailFast, Field, StringConstraints
+from pydantic import FailFast, Field, StringConstraints, with_config
+from typing_extensions import TypedDict
 
 from rowbeam.schemas import RequestSchema, ResponseSchema
 
@@ -19,9 +20,11 @@ ModelSql = Annotated[
 ]
 
 
-class AskColumn(RequestSchema):
+# A request has thousands of columns, and a dict validates several times faster than a model.
+@with_config(RequestSchema.model_config)
+class AskColumn(TypedDict):
     name: Identifier
-    type: str = Field(description="The declared type, with ENUM and SET members.")
+    type: Annotated[str, Field(description="The declared type, with ENUM and SET members.")]
 
 
 class AskForeignKey(RequestSchema):
