@@ -53,6 +53,7 @@ function buildLayerOverride(directories, layerIndex) {
       message: 'Import each icon from lucide-react-native/icons/.',
       allowTypeImports: true,
     },
+    { name: 'date-fns', message: 'Import each function from date-fns/.' },
     ...(layerIndex >= FIRST_LAYER_WITHOUT_REACT
       ? ['react', 'react-native']
       : [

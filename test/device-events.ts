@@ -18,3 +18,15 @@ export async function changeAppState(state) {
   AppState.currentState = state;
   await act(async () => DeviceEventEmitter.emit('appState.change', state));
 }
+
+export async function showKeyboard(windowSize, height) {
+  const endCoordinates = {
+    screenX: 0,
+    screenY: windowSize.height - height,
+    width: windowSize.width,
+    height,
+  };
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }),
+  );
+}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Bar } from './Bar';
 import { Text } from './Text';
 
 interface Props {
@@ -18,7 +19,7 @@ export function ScreenHeader({
   className = 'px-1',
 }: Props): ReactNode {
   return (
-    <View className={`min-h-14 flex-row items-center gap-2 ${className}`}>
+    <Bar className={`min-h-14 gap-2 ${className}`}>
       <View className="flex-1 flex-row items-center">{leading}</View>
       {title ? (
         <Text
@@ -33,6 +34,6 @@ export function ScreenHeader({
       <View className="flex-1 flex-row items-center justify-end gap-2">
         {trailing}
       </View>
-    </View>
+    </Bar>
   );
 }

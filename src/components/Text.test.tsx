@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
 
 it.each([
@@ -14,4 +15,10 @@ it.each([
   );
 
   expect(screen.getByText('42')).toHaveStyle(expectedStyle);
+});
+
+it('limits the font scale inside a bar', () => {
+  render(<ScreenHeader title="Edit row" />);
+
+  expect(screen.getByText('Edit row')).toHaveProp('maxFontSizeMultiplier', 1.3);
 });

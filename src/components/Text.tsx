@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -25,6 +25,12 @@ const TONE_CLASSES = {
 
 export type Tone = keyof typeof TONE_CLASSES;
 
+/** Keeps a one-word title on one line of a phone. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
+/** Limits how far the system's text size enlarges the text beneath it. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
@@ -36,8 +42,12 @@ export function Text({
   className = '',
   ...props
 }: Props): ReactNode {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        variant === 'display' ? MAX_DISPLAY_FONT_SCALE : maxFontScale
+      }
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../../components/Bar';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
@@ -38,7 +39,7 @@ export function BottomTabs({
               variant="caption"
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="font-semibold"
             >
               {t(`workspace.tabs.${name}`)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Bar } from '../../../components/Bar';
 import { AccountButton } from './AccountButton';
 import { ConnectionStatus } from './ConnectionStatus';
 import { DatabaseSwitcher } from './DatabaseSwitcher';
@@ -8,7 +9,7 @@ import { DisconnectButton } from './DisconnectButton';
 /** The header where there is no sidebar. */
 export function ConnectionHeader(): ReactNode {
   return (
-    <View className="min-h-[60px] flex-row items-center border-b border-border px-4">
+    <Bar className="min-h-[60px] border-b border-border px-4">
       <DatabaseSwitcher className="shrink">
         <ConnectionStatus />
       </DatabaseSwitcher>
@@ -16,6 +17,6 @@ export function ConnectionHeader(): ReactNode {
         <AccountButton isCompact />
         <DisconnectButton />
       </View>
-    </View>
+    </Bar>
   );
 }

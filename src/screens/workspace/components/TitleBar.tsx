@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Bar } from '../../../components/Bar';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
@@ -23,8 +24,8 @@ export function TitleBar({
 }: Props): ReactNode {
   const { isTablet, isWide } = useLayout();
   return (
-    <View
-      className={`flex-row items-center gap-2 border-b border-border ${
+    <Bar
+      className={`gap-2 border-b border-border ${
         isTablet ? 'min-h-[60px] px-5' : 'min-h-12 px-4'
       }`}
     >
@@ -64,6 +65,6 @@ export function TitleBar({
       </View>
       {actions}
       {trailing}
-    </View>
+    </Bar>
   );
 }
