@@ -2,7 +2,6 @@ import os
 
 import email_validator
 from apiflask import APIFlask
-from flask_cors import CORS
 from pydantic import SecretStr
 
 import rowbeam.app
@@ -18,7 +17,6 @@ from rowbeam.services import Services
 from rowbeam.settings import AppSettings, OpenAiSettings, load_settings
 
 DEFAULT_DATABASE_NAME = "rowbeam_dev"
-LOOPBACK_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
 # Browser tests share one client address and the test logins.
 RELAXED_RATE_LIMIT = 100_000
 
@@ -44,7 +42,6 @@ def create_app(database_name: str = DEFAULT_DATABASE_NAME) -> APIFlask:
     )
     app = rowbeam.app.create_app(settings, services)
     app.register_blueprint(routes.blueprint)
-    CORS(app, origins=[LOOPBACK_ORIGIN_PATTERN], expose_headers=["Retry-After"], max_age=3600)
     return app
 
 
