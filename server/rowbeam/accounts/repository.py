@@ -2,11 +2,20 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rowbeam.accounts.models import Account, LedgerEntry, LedgerReason
 from rowbeam.database import db
 from rowbeam.errors import ApiError, ErrorCode
+
+# Built once, because building a statement takes longer than running it.
+_LOCK_ACCOUNT = (
+    select(Account)
+    .filter_by(id=bindparam("account_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 def get_or_create_account(email: str) -> Account:
@@ -22,7 +31,7 @@ def get_or_create_account(email: str) -> Account:
 
 def lock_account(account_id: UUID) -> Account:
     """Reloads the account and locks it. This lock serializes changes to its credits and orders."""
-    account = db.session.get(Account, account_id, with_for_update=True, populate_existing=True)
+    account = db.session.scalar(_LOCK_ACCOUNT, {"account_id": account_id})
     if account is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The account was deleted")
     return account

@@ -5,75 +5,45 @@ checks the balance again as it charges: if concurrent questions spent the last c
 is withheld.
 """
 
-from datetime import timedelta
-from uuid import UUID, uuid4
-
-from sqlalchemy import delete, func, select
+from uuid import UUID
 
 from rowbeam.accounts.repository import lock_account
 from rowbeam.ask.charges import authorize_request, charge_request
-from rowbeam.ask.models import ModelCall
+from rowbeam.ask.model_calls import CALL_LIFETIME, finish_call, start_call
 from rowbeam.ask.schemas import AskRequest, AskResponse
 from rowbeam.ask.sql_generator import SqlAnswer, SqlGenerationError, SqlGenerationTimeoutError
 from rowbeam.database import db
 from rowbeam.errors import ApiError, ErrorCode
 from rowbeam.keyed_hash import compute_keyed_hash
-from rowbeam.rate_limits import RateLimitError, enforce_rate_limit
+from rowbeam.rate_limits import enforce_rate_limit
 from rowbeam.services import get_services, get_settings
-
-MAX_CALLS_IN_FLIGHT = 3
-IN_FLIGHT_RETRY_AFTER = timedelta(seconds=5)
-# Equals the app's request timeout. A later answer would not reach the user.
-CALL_LIFETIME = timedelta(seconds=30)
 
 
 def answer_question(account_id: UUID, request: AskRequest) -> AskResponse:
     body_hash = compute_keyed_hash("ask_body", request.model_dump_json())
     authorize_request(lock_account(account_id), request.request_id, body_hash)
-    call_id = _start_call(account_id)
+    call_id = start_call(account_id)
+    max_count = get_settings().hourly_questions_per_account
+    enforce_rate_limit("HOURLY_QUESTIONS_PER_ACCOUNT", str(account_id), max_count)
     db.session.commit()
 
     try:
         answer = _generate_answer(account_id, request)
         account = lock_account(account_id)
-        _finish_call(call_id)
+        if not finish_call(call_id):
+            message = f"The answer took over {CALL_LIFETIME.seconds} s"
+            raise ApiError(ErrorCode.MODEL_TIMEOUT, message)
         if answer.sql is not None:
             charge_request(account, request.request_id, body_hash)
         db.session.commit()
     except Exception:
         db.session.rollback()
-        db.session.execute(delete(ModelCall).filter_by(id=call_id))
+        finish_call(call_id)
         db.session.commit()
         raise
     return AskResponse(
         sql=answer.sql, explanation=answer.explanation, credit_balance=account.credit_balance
     )
-
-
-def _start_call(account_id: UUID) -> UUID:
-    call_count = db.session.scalars(
-        select(func.count()).where(
-            ModelCall.account_id == account_id, ModelCall.expires_at > func.now()
-        )
-    ).one()
-    if call_count >= MAX_CALLS_IN_FLIGHT:
-        message = f"The account has {MAX_CALLS_IN_FLIGHT} questions in flight"
-        raise RateLimitError(message, IN_FLIGHT_RETRY_AFTER)
-    max_count = get_settings().hourly_questions_per_account
-    enforce_rate_limit("HOURLY_QUESTIONS_PER_ACCOUNT", str(account_id), max_count)
-    call = ModelCall(id=uuid4(), account_id=account_id, expires_at=func.now() + CALL_LIFETIME)
-    db.session.add(call)
-    return call.id
-
-
-def _finish_call(call_id: UUID) -> None:
-    is_unexpired = db.session.scalar(
-        delete(ModelCall)
-        .filter_by(id=call_id)
-        .returning(ModelCall.expires_at > func.clock_timestamp())
-    )
-    if not is_unexpired:
-        raise ApiError(ErrorCode.MODEL_TIMEOUT, f"The answer took over {CALL_LIFETIME.seconds} s")
 
 
 def _generate_answer(account_id: UUID, request: AskRequest) -> SqlAnswer:

@@ -7,13 +7,15 @@ from apiflask import HTTPTokenAuth
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, func
+from sqlalchemy import bindparam, delete, func, select
 
 from rowbeam.accounts.models import Account
 from rowbeam.auth.models import AuthSession
 from rowbeam.database import db
 
 SESSION_LIFETIME = timedelta(days=30)
+
+_SELECT_SESSION = select(AuthSession).filter_by(id=bindparam("session_id"))
 
 token_auth = HTTPTokenAuth()
 
@@ -48,7 +50,7 @@ def _find_session(token: str) -> AuthSession | None:
         session_id = UUID(decode_token(token)["sub"])
     except (PyJWTError, JWTExtendedException, ValueError):
         return None
-    session = db.session.get(AuthSession, session_id)
+    session = db.session.scalar(_SELECT_SESSION, {"session_id": session_id})
     # Returns the connection to the pool before the body is read from a possibly slow client.
     db.session.commit()
     return session
