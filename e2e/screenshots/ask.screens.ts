@@ -82,6 +82,7 @@ test('ask: writes and DDL', async ({
   await ask.askQuestion(QUESTIONS.cancelOrders);
   await ask.pressRun();
   await expect(app.getButton(/^Show all/)).toBeVisible();
+  await expect(app.getButton('Update rows')).toBeEnabled();
   await captureWhenShown('Cancel', 'write-confirm');
 
   await app.getButton(/^Show all/).click();
@@ -94,6 +95,7 @@ test('ask: writes and DDL', async ({
   await ask.writeSql('DELETE FROM orders');
   await ask.pressRun();
   await expect(app.getButton(/^Show the first/)).toBeVisible();
+  await expect(app.getButton('Delete rows')).toBeEnabled();
   await captureWhenShown('Delete rows', 'write-no-where');
 
   await app.getButton('Cancel').click();
@@ -102,6 +104,7 @@ test('ask: writes and DDL', async ({
 
   await ask.editSql("INSERT INTO categories (id, name)\nVALUES (1, 'Tea')");
   await ask.pressRun();
+  await expect(app.getButton('Insert rows')).toBeEnabled();
   await captureWhenShown('Cancel', 'write-no-preview');
 
   await app.getButton('Insert rows').click();

@@ -35,7 +35,7 @@ export function Toast(): ReactNode {
     >
       <View
         role="status"
-        className="max-w-full flex-row items-center gap-2 rounded-sheet border border-border bg-card px-4 py-3 shadow-lg"
+        className="max-w-full flex-row items-center gap-2 rounded-sheet border border-muted/40 bg-card px-4 py-3 shadow-lg"
       >
         <Icon
           icon={toast.tone === 'success' ? CircleCheck : CircleAlert}
