@@ -8,11 +8,14 @@ interface Layout {
   isTablet: boolean;
   /** Side panels fit beside the content instead of opening as sheets. */
   isWide: boolean;
+  /** A phone in landscape: too low for the sidebar, or for stacked bars. */
+  isShort: boolean;
 }
 
-/** Chooses by window size, so that Split View and rotation work. A phone in landscape is too low for the sidebar. */
+/** Chooses by window size, so that Split View and rotation work. */
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  const isTablet = width >= 768 && height >= 500;
-  return { isTablet, isWide: isTablet && width >= 1100 };
+  const isShort = height < 500 && width >= 640;
+  const isTablet = width >= 768 && !isShort;
+  return { isTablet, isWide: isTablet && width >= 1100, isShort };
 }

@@ -19,18 +19,27 @@ interface Props {
 
 /** The frame of every screen in a workspace tab: status, Disconnect, title and connection banner. */
 export function WorkspaceScreen({ children, ...titleProps }: Props): ReactNode {
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  const barClass = isShort ? 'flex-1' : '';
   return (
     <Screen
       edges={isTablet ? ['top', 'right', 'bottom'] : ['top', 'left', 'right']}
     >
-      {!isTablet && <ConnectionHeader />}
-      {(isTablet || titleProps.title !== undefined) && (
-        <TitleBar
-          {...titleProps}
-          trailing={isTablet && <ConnectionSummary />}
-        />
-      )}
+      <View className={isShort ? 'flex-row' : ''}>
+        {!isTablet && (
+          <View className={barClass}>
+            <ConnectionHeader />
+          </View>
+        )}
+        {(isTablet || titleProps.title !== undefined) && (
+          <View className={barClass}>
+            <TitleBar
+              {...titleProps}
+              trailing={isTablet && <ConnectionSummary />}
+            />
+          </View>
+        )}
+      </View>
       <ConnectionBanner />
       <View className="flex-1">{children}</View>
     </Screen>

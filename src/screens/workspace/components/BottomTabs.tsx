@@ -5,6 +5,7 @@ import { MAX_BAR_FONT_SCALE } from '../../../components/Bar';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { useLayout } from '../../../theme/use-layout';
 import { TAB_ICONS, type TabName } from '../tab-icons';
 
 export function BottomTabs({
@@ -12,6 +13,9 @@ export function BottomTabs({
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode {
+  const tabClass = useLayout().isShort
+    ? 'min-h-11 flex-row gap-2'
+    : 'min-h-[52px] gap-1';
   const tabNames = state.routeNames as TabName[];
   return (
     <View
@@ -32,7 +36,7 @@ export function BottomTabs({
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            className="min-h-[52px] flex-1 items-center justify-center gap-1 active:opacity-60"
+            className={`flex-1 items-center justify-center active:opacity-60 ${tabClass}`}
           >
             <Icon icon={TAB_ICONS[name]} tone={tone} size={22} />
             <Text

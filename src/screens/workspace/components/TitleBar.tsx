@@ -22,11 +22,11 @@ export function TitleBar({
   actions,
   trailing,
 }: Props): ReactNode {
-  const { isTablet, isWide } = useLayout();
+  const { isTablet, isWide, isShort } = useLayout();
   return (
     <Bar
       className={`gap-2 border-b border-border ${
-        isTablet ? 'min-h-[60px] px-5' : 'min-h-12 px-4'
+        isTablet || isShort ? 'min-h-[60px] px-5' : 'min-h-12 px-4'
       }`}
     >
       {onBack && (
