@@ -24,9 +24,9 @@ function renderLargeGrid() {
   );
 }
 
-function scrollGrid(axis, contentOffset) {
+function scrollGrid(axis, contentOffset, layoutMeasurement = TABLET) {
   fireEvent.scroll(screen.getByTestId(`grid-${axis}-scroll`), {
-    nativeEvent: { contentOffset },
+    nativeEvent: { contentOffset, layoutMeasurement },
   });
 }
 
@@ -43,6 +43,15 @@ it('replaces the mounted rows after a vertical scroll', () => {
 
   expect(screen.getByLabelText('c0: value 499')).toBeOnTheScreen();
   expect(screen.queryByLabelText('c0: value 0')).toBeNull();
+});
+
+it('keeps its rows after a scroll event from a hidden screen', () => {
+  renderLargeGrid();
+  scrollGrid('vertical', { x: 0, y: 22_000 });
+
+  scrollGrid('vertical', { x: 0, y: 0 }, { width: 0, height: 0 });
+
+  expect(screen.getByLabelText('c0: value 499')).toBeOnTheScreen();
 });
 
 it('replaces the mounted columns after a horizontal scroll', async () => {

@@ -1,5 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -30,6 +35,12 @@ interface Props {
   isLinkCell?: (rowIndex: number, columnIndex: number) => boolean;
   onPressCell: (rowIndex: number, columnIndex: number) => void;
   onPressHeader?: (column: GridColumn) => void;
+}
+
+/** A screen that is hidden just after scrolling reports one more event, with no size and offset 0. */
+function isFromVisibleView(event: NativeScrollEvent): boolean {
+  'worklet';
+  return event.layoutMeasurement.width > 0;
 }
 
 /**
@@ -68,8 +79,10 @@ export function DataGrid({
   // The header follows the body on the UI thread, so it never lags behind.
   const scrollX = useSharedValue(0);
   const handleHorizontalScroll = useAnimatedScrollHandler(event => {
-    scrollX.value = event.contentOffset.x;
-    scheduleOnRN(setScrollX, event.contentOffset.x);
+    if (isFromVisibleView(event)) {
+      scrollX.value = event.contentOffset.x;
+      scheduleOnRN(setScrollX, event.contentOffset.x);
+    }
   });
   const headerStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrollX.value }],
@@ -130,7 +143,11 @@ export function DataGrid({
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           scrollEventThrottle={16}
-          onScroll={event => grid.setScrollY(event.nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => {
+            if (isFromVisibleView(nativeEvent)) {
+              grid.setScrollY(nativeEvent.contentOffset.y);
+            }
+          }}
           contentContainerStyle={{ flexGrow: 1 }}
         >
           <Animated.ScrollView
