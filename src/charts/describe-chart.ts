@@ -35,7 +35,7 @@ function describeSeries(series: Series, labels: string[]): string {
   });
 }
 
-/** Returns the text that a screen reader announces in place of the picture. */
+/** Returns the text that a screen reader announces instead of the chart. */
 export function describeChart(data: PlotData | PieData): string {
   const parts =
     data.type === 'pie'

@@ -15,7 +15,7 @@ interface Props {
   action?: ButtonProps;
 }
 
-/** Takes the place of a chart that cannot be drawn. */
+/** Replaces a chart that cannot be drawn. */
 export function ChartMessage({
   icon,
   tone = 'muted',

@@ -179,7 +179,7 @@ it('keeps its value when the network drops', async () => {
   expect(screen.getByText('41')).toBeOnTheScreen();
 });
 
-it('shows "No network" in place of data when opened offline', async () => {
+it('shows "No network" instead of data when opened offline', async () => {
   const services = createFakeServices();
   services.networkStatus.setOnline(false);
 

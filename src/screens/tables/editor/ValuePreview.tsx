@@ -9,7 +9,7 @@ interface Props {
   cell: Cell;
 }
 
-/** The start of a long value, in place of its input. */
+/** The start of a long value, shown instead of its input. */
 export function ValuePreview({ cell }: Props): ReactNode {
   return (
     <Text tone="muted" numberOfLines={2} className="mb-2 mt-0.5 w-full">
